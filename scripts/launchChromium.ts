@@ -1,0 +1,22 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { type Browser, chromium } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumOnPath(): string | undefined {
+  return (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidatePath) => existsSync(candidatePath));
+}
+
+/** Launches the headless browser at `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
+export function launchChromium(): Promise<Browser> {
+  const executablePath = process.env.CHROMIUM_PATH ?? findChromiumOnPath();
+  if (!executablePath) {
+    throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set.`);
+  }
+  return chromium.launch({ executablePath });
+}

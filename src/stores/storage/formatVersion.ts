@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from '@/src/services/storage';
+
+/** The version of both the storage layout and the backup file. See docs/data.md before changing it. */
+export const FORMAT_VERSION = 1;
+
+const FORMAT_VERSION_KEY = 'formatVersion';
+
+/** Writes `FORMAT_VERSION` to new storage. Returns `'newer'`, without writing, for a later app's storage. */
+export async function prepareStorageFormat(storage: KeyValueStorage): Promise<'current' | 'newer'> {
+  const storedVersion = await storage.getItem(FORMAT_VERSION_KEY);
+  if (storedVersion === null) {
+    await storage.setItem(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+  }
+  return Number(storedVersion) > FORMAT_VERSION ? 'newer' : 'current';
+}
