@@ -11,7 +11,7 @@ export function getPageKey(collectionName: string, pageIndex: number): string {
 
 /**
  * A list stored as JSON pages of at most `PAGE_SIZE` items, because Android cannot read a value over 2 MB.
- * A page that fails to load is never written. Calls must not overlap: the collection store queues them.
+ * A page that fails to load is never written. Calls must not overlap: the collection slice queues them.
  */
 export class PagedCollection<Item extends Entity> {
   /** Readable pages by page index, in ascending order. */

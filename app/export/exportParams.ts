@@ -1,0 +1,1 @@
+export type ExportParamList = { ExportRecords: { recordId: string } | undefined };

@@ -1,0 +1,1 @@
+export type LogParamList = { CalibrationLog: undefined };

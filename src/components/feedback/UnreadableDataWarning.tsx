@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { LoadableState } from '@/src/stores/storage/loadStatus';
+
+import { StatusCard } from './StatusCard';
+import { ActionButton } from '../controls/ActionButton';
+
+interface UnreadableDataWarningProps {
+  collection: LoadableState & { unreadablePageCount: number };
+  /** What the collection holds, in the user's words: "records". */
+  subject: string;
+}
+
+/** Renders a warning with a retry button if any part of `collection` failed to load. */
+export function UnreadableDataWarning({
+  collection,
+  subject,
+}: UnreadableDataWarningProps): ReactElement | null {
+  if (collection.status !== 'failed' && collection.unreadablePageCount === 0) {
+    return null;
+  }
+  return (
+    <StatusCard
+      tone="warning"
+      title={`Some ${subject} could not be read`}
+      message="They have not been changed or deleted. You can carry on with the rest."
+    >
+      <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={collection.loadState} />
+    </StatusCard>
+  );
+}

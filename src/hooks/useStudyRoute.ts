@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { useStores } from '@/src/contexts/StoresContext';
+import type { StudyRoute } from '@/src/models/profile';
+
+/** For screens that are mounted only after onboarding. */
+export function useStudyRoute(): StudyRoute {
+  const route = useStore(useStores().profile, (state) => state.value?.route);
+  if (!route) {
+    throw new Error('useStudyRoute was called before a profile was saved.');
+  }
+  return route;
+}

@@ -1,0 +1,57 @@
+import Big from 'big.js';
+
+/** The units in which amounts are calculated and stored. */
+export type BaseUnit = 'L' | 'kg' | 'ha';
+/** The units in which amounts are typed and displayed. */
+export type AmountUnit = BaseUnit | 'mL' | 'g' | 'm²';
+export type RateUnit = 'L/ha' | 'L/min' | 'km/h';
+
+const UNIT_DEFINITIONS: Record<AmountUnit, { baseUnit: BaseUnit; unitsPerBaseUnit: number }> = {
+  L: { baseUnit: 'L', unitsPerBaseUnit: 1 },
+  mL: { baseUnit: 'L', unitsPerBaseUnit: 1000 },
+  kg: { baseUnit: 'kg', unitsPerBaseUnit: 1 },
+  g: { baseUnit: 'kg', unitsPerBaseUnit: 1000 },
+  ha: { baseUnit: 'ha', unitsPerBaseUnit: 1 },
+  'm²': { baseUnit: 'ha', unitsPerBaseUnit: 10_000 },
+};
+
+const SUBUNITS: Record<BaseUnit, AmountUnit> = { L: 'mL', kg: 'g', ha: 'm²' };
+
+export function getBaseUnit(unit: AmountUnit): BaseUnit {
+  return UNIT_DEFINITIONS[unit].baseUnit;
+}
+
+/** Converts `value` from `unit` in decimal arithmetic, so that a round trip returns the typed number. */
+export function convertToBaseUnit(value: number, unit: AmountUnit): number {
+  return new Big(value).div(UNIT_DEFINITIONS[unit].unitsPerBaseUnit).toNumber();
+}
+
+export function convertFromBaseUnit(baseValue: number, unit: AmountUnit): number {
+  return new Big(baseValue).times(UNIT_DEFINITIONS[unit].unitsPerBaseUnit).toNumber();
+}
+
+/** Converts an amount below 1 L, 1 kg or 1 ha to mL, g or m², without rounding. */
+export function convertToDisplayUnit(
+  baseValue: number,
+  baseUnit: BaseUnit,
+): { value: number; unit: AmountUnit } {
+  const unit = baseValue < 1 ? SUBUNITS[baseUnit] : baseUnit;
+  return { value: convertFromBaseUnit(baseValue, unit), unit };
+}
+
+/** Formats `value` with all its digits and no exponent. */
+export function formatDecimal(value: number): string {
+  return new Big(value).toFixed();
+}
+
+function isBaseUnit(unit: BaseUnit | RateUnit): unit is BaseUnit {
+  return unit in SUBUNITS;
+}
+
+/** Formats `value` in its display unit with two decimals, rounded half up. Only 0 is formatted as zero. */
+export function formatAmount(value: number, unit: BaseUnit | RateUnit): string {
+  const displayAmount = isBaseUnit(unit) ? convertToDisplayUnit(value, unit) : { value, unit };
+  const digits = new Big(displayAmount.value).toFixed(2, Big.roundHalfUp);
+  const isRoundedToZero = value > 0 && Number(digits) === 0;
+  return `${isRoundedToZero ? 'less than 0.01' : digits} ${displayAmount.unit}`;
+}

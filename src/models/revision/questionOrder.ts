@@ -1,0 +1,19 @@
+import { compareStrings } from '@/src/utils/compareStrings';
+
+import type { Question } from '../content';
+import type { LatestAttempts } from './progress';
+
+/** Returns unanswered questions first, then the rest from least to most recently answered. */
+export function sortForPractice(questions: readonly Question[], latestAttempts: LatestAttempts): Question[] {
+  const getAnsweredAt = ({ id }: Question): string => latestAttempts.get(id)?.answeredAt ?? '';
+  return [...questions].sort((first, second) => compareStrings(getAnsweredAt(first), getAnsweredAt(second)));
+}
+
+/** Returns the questions whose latest attempt is incorrect, oldest mistake first. */
+export function selectMissedQuestions(
+  questions: readonly Question[],
+  latestAttempts: LatestAttempts,
+): Question[] {
+  const missedQuestions = questions.filter(({ id }) => latestAttempts.get(id)?.correct === false);
+  return sortForPractice(missedQuestions, latestAttempts);
+}

@@ -1,0 +1,44 @@
+import { type Profile, profileSchema } from '@/src/models/profile';
+import type { Services } from '@/src/services/services';
+
+import { type CalculatorInputStore, createCalculatorInputStore } from './calculatorInputStore';
+import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
+import { createFieldLogStores, type FieldLogStores } from './logs/fieldLogStores';
+import { createMessageStore, type MessageStore } from './messageStore';
+import { createRecordStores, type RecordStores } from './records/recordStores';
+import { type AttemptStore, createAttemptStore } from './revision/attemptStore';
+import { createValueStore, type ValueStore } from './storage/valueStore';
+import type { StoreDependencies } from './storeDependencies';
+
+/** The name of a persisted store is also its storage key, or the prefix of its page keys. */
+export interface Stores extends RecordStores, FieldLogStores {
+  profile: ValueStore<Profile>;
+  entitlement: EntitlementStore;
+  attempts: AttemptStore;
+  calculatorInputs: CalculatorInputStore;
+  messages: MessageStore;
+}
+
+export function createStores({
+  storage,
+  clock,
+  billing,
+}: Pick<Services, 'storage' | 'clock' | 'billing'>): Stores {
+  const entitlement = createEntitlementStore({ storage, clock, billing });
+  const dependencies: StoreDependencies = {
+    storage,
+    clock,
+    getIsPro: () => entitlement.getState().getIsPro(),
+  };
+  const attempts = createAttemptStore(dependencies);
+
+  return {
+    profile: createValueStore(storage, 'profile', profileSchema),
+    entitlement,
+    attempts,
+    calculatorInputs: createCalculatorInputStore(),
+    messages: createMessageStore(),
+    ...createRecordStores(dependencies),
+    ...createFieldLogStores(dependencies),
+  };
+}

@@ -1,0 +1,7 @@
+/** Orders by code unit, which is chronological for ISO dates. `localeCompare` is far slower in Hermes. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

@@ -1,0 +1,12 @@
+/** Returns a number in [0, 1), as `Math.random` does. */
+export type GetRandom = () => number;
+
+/** Returns a Fisher–Yates shuffle of `items`. */
+export function shuffleItems<Item>(items: readonly Item[], getRandom: GetRandom): Item[] {
+  const shuffledItems = [...items];
+  for (let index = shuffledItems.length - 1; index > 0; index -= 1) {
+    const swapIndex = Math.floor(getRandom() * (index + 1));
+    [shuffledItems[index], shuffledItems[swapIndex]] = [shuffledItems[swapIndex], shuffledItems[index]];
+  }
+  return shuffledItems;
+}
