@@ -1,1 +1,7 @@
-export type RecordParamList = { RecordList: undefined };
+import type { EditorSource } from '@/src/models/records/editorSource';
+
+export type RecordParamList = {
+  RecordList: undefined;
+  RecordDetails: { recordId: string };
+  RecordEditor: EditorSource;
+};
