@@ -1,1 +1,6 @@
-export type CalculatorParamList = { CalculatorList: undefined };
+import type { CalculatorId } from '@/src/models/calculators';
+
+export type CalculatorParamList = {
+  CalculatorList: undefined;
+  Calculator: { calculatorId: CalculatorId };
+};

@@ -19,21 +19,21 @@ export interface NumberRange {
 }
 
 /** A typed number and the unit chosen beside it. */
-export interface QuantityText {
+export interface QuantityText<Unit extends AmountUnit = AmountUnit> {
   text: string;
-  unit: AmountUnit;
+  unit: Unit;
 }
 
-export interface Quantity {
+export interface Quantity<Unit extends AmountUnit = BaseUnit> {
   value: number;
-  unit: BaseUnit;
+  unit: Unit;
 }
 
 /** Both limits are inclusive and in base units. `unitSuffix` follows the chosen unit, as in "mL" + "/ha". */
-export interface QuantityRange {
+export interface QuantityRange<Unit extends AmountUnit = AmountUnit> {
   min: number;
   max: number;
-  units: readonly AmountUnit[];
+  units: readonly Unit[];
   unitSuffix?: string;
 }
 
@@ -49,24 +49,28 @@ function parseInRange(
   }
   context.addIssue(
     parsed.status === 'ambiguous'
-      ? `"${text.trim()}" could mean ${parsed.thousandsValue} or ${parsed.decimalValue}. Type it without the comma.`
+      ? `"${text.trim()}" could mean ${parsed.thousandsValue} or ${parsed.decimalValue}. Type the one you mean.`
       : `Enter a number from ${formatDecimal(min)} to ${formatDecimal(max)} ${unit}`,
   );
   return undefined;
 }
 
-function parseQuantity(
-  { text, unit }: QuantityText,
-  range: QuantityRange,
+function parseQuantity<Unit extends AmountUnit>(
+  { text, unit }: QuantityText<Unit>,
+  range: QuantityRange<Unit>,
   context: z.RefinementCtx,
-): Quantity {
+): Quantity<Unit> {
   const rangeInUnit = {
     min: convertFromBaseUnit(range.min, unit),
     max: convertFromBaseUnit(range.max, unit),
     unit: `${unit}${range.unitSuffix ?? ''}`,
   };
   const value = parseInRange(text, rangeInUnit, context);
-  return value === undefined ? z.NEVER : { value: convertToBaseUnit(value, unit), unit: getBaseUnit(unit) };
+  return value === undefined ? z.NEVER : { value, unit };
+}
+
+function toBaseQuantity({ value, unit }: Quantity<AmountUnit>): Quantity {
+  return { value: convertToBaseUnit(value, unit), unit: getBaseUnit(unit) };
 }
 
 export function createNumberRule(range: NumberRange): z.ZodType<number, string> {
@@ -80,17 +84,34 @@ export function createOptionalNumberRule(range: NumberRange): z.ZodType<number |
     .transform((text, context) => (text.trim() ? parseInRange(text, range, context) : undefined));
 }
 
-export function createQuantityRule(range: QuantityRange): z.ZodType<Quantity, QuantityText> {
-  return z.custom<QuantityText>().transform((input, context) => parseQuantity(input, range, context));
+/** Gives the quantity in the unit that the user chose. */
+export function createUnconvertedQuantityRule<Unit extends AmountUnit>(
+  range: QuantityRange<Unit>,
+): z.ZodType<Quantity<Unit>, QuantityText<Unit>> {
+  return z.custom<QuantityText<Unit>>().transform((input, context) => parseQuantity(input, range, context));
 }
 
-/** Blank text gives `undefined`, never 0. */
+/** Gives the quantity in the unit that the user chose. Blank text gives `undefined`, never 0. */
+export function createOptionalUnconvertedQuantityRule<Unit extends AmountUnit>(
+  range: QuantityRange<Unit>,
+): z.ZodType<Quantity<Unit> | undefined, QuantityText<Unit>> {
+  return z
+    .custom<QuantityText<Unit>>()
+    .transform((input, context) => (input.text.trim() ? parseQuantity(input, range, context) : undefined));
+}
+
+/** Gives the quantity in its base unit. */
+export function createQuantityRule(range: QuantityRange): z.ZodType<Quantity, QuantityText> {
+  return createUnconvertedQuantityRule(range).transform(toBaseQuantity);
+}
+
+/** Gives the quantity in its base unit. Blank text gives `undefined`, never 0. */
 export function createOptionalQuantityRule(
   range: QuantityRange,
 ): z.ZodType<Quantity | undefined, QuantityText> {
-  return z
-    .custom<QuantityText>()
-    .transform((input, context) => (input.text.trim() ? parseQuantity(input, range, context) : undefined));
+  return createOptionalUnconvertedQuantityRule(range).transform(
+    (quantity) => quantity && toBaseQuantity(quantity),
+  );
 }
 
 /** Returns the text of a number field that holds `value`. */

@@ -1,4 +1,6 @@
 /** The accepted ranges of the quantities that more than one form asks for. */
+import type { AreaUnit, ProductUnit } from '@/src/models/amounts';
+
 import type { NumberRange, QuantityRange } from './numberRules';
 
 export const SPEED_RANGE: NumberRange = { min: 0.5, max: 10, unit: 'km/h' };
@@ -7,8 +9,8 @@ export const APPLICATION_VOLUME_RANGE: NumberRange = { min: 0.1, max: 50_000, un
 export const COLLECTED_VOLUME_RANGE: NumberRange = { min: 0.1, max: 100_000, unit: 'mL' };
 export const DURATION_RANGE: NumberRange = { min: 0.1, max: 3600, unit: 's' };
 
-export const AREA_RANGE: QuantityRange = { min: 0.001, max: 1000, units: ['m²', 'ha'] };
-export const DOSE_RANGE: QuantityRange = {
+export const AREA_RANGE: QuantityRange<AreaUnit> = { min: 0.001, max: 1000, units: ['m²', 'ha'] };
+export const DOSE_RANGE: QuantityRange<ProductUnit> = {
   min: 0.0001,
   max: 5000,
   units: ['L', 'mL', 'kg', 'g'],

@@ -2,22 +2,26 @@ import Big from 'big.js';
 
 /** The units in which amounts are calculated and stored. */
 export type BaseUnit = 'L' | 'kg' | 'ha';
+export type ProductUnit = 'L' | 'mL' | 'kg' | 'g';
+export type AreaUnit = 'ha' | 'm²';
 /** The units in which amounts are typed and displayed. */
-export type AmountUnit = BaseUnit | 'mL' | 'g' | 'm²';
+export type AmountUnit = ProductUnit | AreaUnit;
 export type RateUnit = 'L/ha' | 'L/min' | 'km/h';
 
-const UNIT_DEFINITIONS: Record<AmountUnit, { baseUnit: BaseUnit; unitsPerBaseUnit: number }> = {
+const UNIT_DEFINITIONS = {
   L: { baseUnit: 'L', unitsPerBaseUnit: 1 },
   mL: { baseUnit: 'L', unitsPerBaseUnit: 1000 },
   kg: { baseUnit: 'kg', unitsPerBaseUnit: 1 },
   g: { baseUnit: 'kg', unitsPerBaseUnit: 1000 },
   ha: { baseUnit: 'ha', unitsPerBaseUnit: 1 },
   'm²': { baseUnit: 'ha', unitsPerBaseUnit: 10_000 },
-};
+} as const satisfies Record<AmountUnit, { baseUnit: BaseUnit; unitsPerBaseUnit: number }>;
 
 const SUBUNITS: Record<BaseUnit, AmountUnit> = { L: 'mL', kg: 'g', ha: 'm²' };
 
-export function getBaseUnit(unit: AmountUnit): BaseUnit {
+export function getBaseUnit<Unit extends AmountUnit>(
+  unit: Unit,
+): (typeof UNIT_DEFINITIONS)[Unit]['baseUnit'] {
   return UNIT_DEFINITIONS[unit].baseUnit;
 }
 

@@ -1,0 +1,18 @@
+import { useStores } from '@/src/contexts/StoresContext';
+import type { CalculatorId, CalculatorPrefill } from '@/src/models/calculators';
+
+import { useRootNavigation } from '../navigation/rootStack';
+import { useFeatureGate } from '../navigation/useFeatureGate';
+
+/** Returns a function that opens a calculator with `prefill` in its inputs, or the Paywall for a free user. */
+export function useOpenCalculator(): (calculatorId: CalculatorId, prefill?: CalculatorPrefill) => void {
+  const navigation = useRootNavigation();
+  const { calculatorInputs } = useStores();
+  const { openIfUnlocked } = useFeatureGate('calculators');
+
+  return (calculatorId, prefill = {}) =>
+    openIfUnlocked(() => {
+      calculatorInputs.getState().prefillInputs(calculatorId, prefill);
+      navigation.navigate('Calculator', { calculatorId });
+    });
+}

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+
+import { convertToBaseUnit, getBaseUnit } from '../amounts';
+import type { TankMixCalculation, TankMixInputs } from './tankMix';
+import type { RecordPrefill } from '../records/applicationRecord';
+
+/** Changes a value by at most 0.005%, far less than a jug or a stopwatch can show. */
+const SIGNIFICANT_DIGIT_COUNT = 5;
+
+/** Values for a calculator's inputs. An `undefined` value clears its input; an absent key leaves it as it is. */
+export type CalculatorPrefill = Partial<
+  Record<'collectedMl' | 'timeSec' | 'outputLMin' | 'speedKmh' | 'swathM' | 'volumeLHa', number>
+>;
+
+/** Shortens a calculated value, which can be a recurring decimal, for use in an input. */
+export function roundPrefillValue(value: number): number {
+  return new Big(value).prec(SIGNIFICANT_DIGIT_COUNT, Big.roundHalfUp).toNumber();
+}
+
+/** The record's area is the job area if `inputs` has one, else the area that one fill covers. */
+export function createRecordPrefill(inputs: TankMixInputs, { tanks }: TankMixCalculation): RecordPrefill {
+  return {
+    areaHa: inputs.areaHa ?? roundPrefillValue(tanks[0].area.value),
+    waterVolLHa: inputs.volumeLHa,
+    products: inputs.products.map(({ name = '', dosePerHa, doseUnit }) => ({
+      product: name,
+      dosePerHa: convertToBaseUnit(dosePerHa, doseUnit),
+      doseUnit: getBaseUnit(doseUnit),
+    })),
+  };
+}
