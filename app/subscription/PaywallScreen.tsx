@@ -1,15 +1,36 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 
+import { ActionButton } from '@/src/components/controls/ActionButton';
+import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
+import { useBillingRequest } from '@/src/hooks/subscription/useBillingRequest';
+import { useIsPro } from '@/src/hooks/useIsPro';
+import { useShowMessage } from '@/src/hooks/useShowMessage';
 
-export function PaywallScreen(): ReactElement {
+import { PaywallOffer } from './PaywallOffer';
+import type { ScreenProps } from '../navigation/rootStack';
+
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
+  const isPro = useIsPro();
+  const showMessage = useShowMessage();
+  // Held here because `PaywallOffer` unmounts as soon as `isPro` changes, before the request resolves.
+  const request = useBillingRequest((type) => {
+    showMessage(type === 'buy' ? 'Full version unlocked.' : 'Full version restored.');
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+
+  if (!isPro) {
+    return <PaywallOffer request={request} />;
+  }
   return (
-    <ScrollScreen>
-      <Text variant="bodyLarge">All 800 questions, and mock tests from the whole bank</Text>
-      <Text variant="bodyLarge">Every calculator and reference card</Text>
-      <Text variant="bodyLarge">Unlimited application, calibration and CPD entries</Text>
-      <Text variant="bodyLarge">CSV export, and PDF export with no watermark</Text>
+    <ScrollScreen footer={<ActionButton label="Continue" icon="check" onPress={navigation.goBack} />}>
+      <EmptyState
+        icon="lock-open-check-outline"
+        title="You have the full version"
+        message="You can manage your subscription in Settings."
+      />
     </ScrollScreen>
   );
 }

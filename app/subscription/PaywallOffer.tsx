@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { ActionButton } from '@/src/components/controls/ActionButton';
+import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
+import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
+import { SecondaryText } from '@/src/components/layout/SecondaryText';
+import { BenefitList } from '@/src/components/subscription/BenefitList';
+import { BillingNotice } from '@/src/components/subscription/BillingNotice';
+import { PlanPicker } from '@/src/components/subscription/PlanPicker';
+import { PurchaseButtons } from '@/src/components/subscription/PurchaseButtons';
+import type { BillingRequest } from '@/src/hooks/subscription/useBillingRequest';
+import { useProducts } from '@/src/hooks/subscription/useProducts';
+import type { ProductId } from '@/src/models/entitlement';
+import type { Product } from '@/src/models/product';
+import { STORE_NAME } from '@/src/services/billing/storefront';
+
+import { useRootNavigation } from '../navigation/rootStack';
+
+/** The body of the Paywall for a user without the full version. */
+export function PaywallOffer({ request }: { request: BillingRequest }): ReactElement {
+  const navigation = useRootNavigation();
+  const scrollRef = useRef<ScrollView>(null);
+  const { productsState, reloadProducts } = useProducts();
+  const [selectedId, setSelectedId] = useState<ProductId>();
+  const products = productsState.status === 'loaded' ? productsState.products : [];
+  const selectedProduct: Product | undefined = products.find(({ id }) => id === selectedId) ?? products[0];
+  const { failureStatus, pendingType } = request;
+  const isShownByPlanPicker = failureStatus === 'unavailable' && productsState.status === 'unavailable';
+
+  useEffect(() => {
+    if (failureStatus) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [failureStatus]);
+
+  return (
+    <ScrollScreen
+      scrollRef={scrollRef}
+      footer={<PurchaseButtons product={selectedProduct} request={request} />}
+    >
+      {failureStatus && !isShownByPlanPicker && <BillingNotice status={failureStatus} />}
+      <BenefitList />
+      <PlanPicker
+        productsState={productsState}
+        selectedId={selectedProduct?.id}
+        isDisabled={pendingType !== null}
+        onSelect={setSelectedId}
+        onRetry={reloadProducts}
+      />
+      <SecondaryText>
+        Renews automatically at the price shown. To stop, cancel in {STORE_NAME} at least 24 hours before it
+        renews. The free version works without subscribing.
+      </SecondaryText>
+      <ButtonRow>
+        <ActionButton
+          label="Terms of use"
+          variant="text"
+          onPress={() => navigation.navigate('Terms')}
+          style={rowButtonStyle}
+        />
+        <ActionButton
+          label="Privacy policy"
+          variant="text"
+          onPress={() => navigation.navigate('Privacy')}
+          style={rowButtonStyle}
+        />
+      </ButtonRow>
+    </ScrollScreen>
+  );
+}
