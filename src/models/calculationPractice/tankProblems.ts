@@ -1,0 +1,73 @@
+import { type GetRandom, shuffleItems } from '@/src/utils/random';
+
+import { calculateProductPerTank, calculateTankMix } from '../calculators';
+import { pickDoseLHa, pickInteger, pickItem, pickVolumeLHa, type Problem } from './problem';
+
+/** Omits 10 L, at which the amount per litre equals the amount from taking a litre as 100 mL. */
+const TANK_SIZES_L = [12, 15, 16, 18, 20];
+
+/** A tank mix's working finds the product in this many lines, then goes on to the area covered. */
+const PRODUCT_LINE_COUNT = 3;
+
+function getTankWrongValues(productL: number, dosePerHa: number, fillL: number): Problem['wrongValues'] {
+  return {
+    litreAs100Ml: productL / 10,
+    hectareAs1000M2: productL * 10,
+    amountPerLitre: productL / fillL,
+    amountPerHectare: dosePerHa,
+    doseOmitted: productL / dosePerHa,
+    fillDividedByDose: fillL / dosePerHa,
+  };
+}
+
+export function createProductPerTankProblem(getRandom: GetRandom): Problem {
+  const dosePerHa = pickDoseLHa(getRandom);
+  const tankL = pickItem(TANK_SIZES_L, getRandom);
+  const volumeLHa = pickVolumeLHa(getRandom);
+  // Every area takes more than one tank.
+  const areaHa = pickItem([0.15, 0.2, 0.25], getRandom);
+  const {
+    results: [answer],
+    workingLines,
+  } = calculateProductPerTank({ dosePerHa, doseUnit: 'L', tankL, volumeLHa });
+  return {
+    stem: `You have ${areaHa} ha to spray at ${volumeLHa} L/ha. The dose is ${dosePerHa} L/ha. Your knapsack holds ${tankL} L. How much product goes in one full tank?`,
+    answer,
+    workingLines,
+    wrongValues: {
+      ...getTankWrongValues(answer.value, dosePerHa, tankL),
+      wholeJobInOneTank: dosePerHa * areaHa,
+    },
+  };
+}
+
+export function createTankMixProblem(getRandom: GetRandom): Problem {
+  // Every dose is below every fill, so omitting the dose never gives the amount per litre.
+  const [doseA, doseB] = shuffleItems([1.5, 2, 2.5, 3], getRandom);
+  const fillL = pickInteger(4, 9, getRandom);
+  const tankL = pickItem(TANK_SIZES_L, getRandom);
+  const volumeLHa = pickVolumeLHa(getRandom);
+  const [product, otherProduct] = shuffleItems(
+    [
+      { name: 'Product A', dosePerHa: doseA },
+      { name: 'Product B', dosePerHa: doseB },
+    ],
+    getRandom,
+  );
+  const {
+    results: [answer],
+    workingLines,
+  } = calculateTankMix({ fillL, volumeLHa, products: [{ ...product, doseUnit: 'L' }] });
+  const otherProductL = (answer.value * otherProduct.dosePerHa) / product.dosePerHa;
+  return {
+    stem: `Your knapsack holds ${tankL} L, but you need only ${fillL} L to finish. You spray at ${volumeLHa} L/ha. The doses are ${doseA} L/ha of Product A and ${doseB} L/ha of Product B. How much ${product.name} goes in?`,
+    answer,
+    workingLines: workingLines.slice(0, PRODUCT_LINE_COUNT),
+    wrongValues: {
+      ...getTankWrongValues(answer.value, product.dosePerHa, fillL),
+      dosedAsFullTank: (answer.value * tankL) / fillL,
+      wrongProduct: otherProductL,
+      productsSummed: answer.value + otherProductL,
+    },
+  };
+}
