@@ -1,4 +1,5 @@
 import { useStores } from '@/src/contexts/StoresContext';
+import { toPrefillValues } from '@/src/forms/calculators/calculatorFormValues';
 import type { CalculatorId, CalculatorPrefill } from '@/src/models/calculators';
 
 import { useRootNavigation } from '../navigation/rootStack';
@@ -12,7 +13,7 @@ export function useOpenCalculator(): (calculatorId: CalculatorId, prefill?: Calc
 
   return (calculatorId, prefill = {}) =>
     openIfUnlocked(() => {
-      calculatorInputs.getState().prefillInputs(calculatorId, prefill);
+      calculatorInputs.getState().updateInputs(calculatorId, toPrefillValues(prefill));
       navigation.navigate('Calculator', { calculatorId });
     });
 }

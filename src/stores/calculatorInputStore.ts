@@ -1,17 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {
-  applyPrefill,
   type CalculatorFormValues,
   EMPTY_CALCULATOR_VALUES,
 } from '@/src/forms/calculators/calculatorFormValues';
-import type { CalculatorId, CalculatorPrefill } from '@/src/models/calculators';
+import type { CalculatorId } from '@/src/models/calculators';
 
 interface CalculatorInputState {
   inputsById: Partial<Record<CalculatorId, CalculatorFormValues>>;
   getInputs(calculatorId: CalculatorId): CalculatorFormValues;
-  setInputs(calculatorId: CalculatorId, inputs: CalculatorFormValues): void;
-  prefillInputs(calculatorId: CalculatorId, prefill: CalculatorPrefill): void;
+  updateInputs(calculatorId: CalculatorId, changes: Partial<CalculatorFormValues>): void;
 }
 
 export type CalculatorInputStore = StoreApi<CalculatorInputState>;
@@ -21,10 +19,9 @@ export function createCalculatorInputStore(): CalculatorInputStore {
   return createStore<CalculatorInputState>((set, get) => ({
     inputsById: {},
     getInputs: (calculatorId) => get().inputsById[calculatorId] ?? EMPTY_CALCULATOR_VALUES,
-    setInputs: (calculatorId, inputs) => set({ inputsById: { ...get().inputsById, [calculatorId]: inputs } }),
-    prefillInputs: (calculatorId, prefill) => {
-      const { getInputs, setInputs } = get();
-      setInputs(calculatorId, applyPrefill(getInputs(calculatorId), prefill));
-    },
+    updateInputs: (calculatorId, changes) =>
+      set(({ inputsById, getInputs }) => ({
+        inputsById: { ...inputsById, [calculatorId]: { ...getInputs(calculatorId), ...changes } },
+      })),
   }));
 }

@@ -47,10 +47,11 @@ export const EMPTY_CALCULATOR_VALUES: CalculatorFormValues = {
   products: [EMPTY_PRODUCT_VALUES],
 };
 
-export function applyPrefill(values: CalculatorFormValues, prefill: CalculatorPrefill): CalculatorFormValues {
-  const textEntries = Object.entries<number | undefined>(prefill).map(([name, value]) => [
-    name,
-    value === undefined ? '' : toNumberText(roundPrefillValue(value)),
-  ]);
-  return { ...values, ...Object.fromEntries(textEntries) };
+export function toPrefillValues(prefill: CalculatorPrefill): Partial<CalculatorFormValues> {
+  return Object.fromEntries(
+    Object.entries<number | undefined>(prefill).map(([name, value]) => [
+      name,
+      value === undefined ? '' : toNumberText(roundPrefillValue(value)),
+    ]),
+  );
 }

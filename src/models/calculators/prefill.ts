@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { convertToBaseUnit, getBaseUnit } from '../amounts';
+import type { CalculatorId } from './calculatorIds';
 import type { TankMixCalculation, TankMixInputs } from './tankMix';
 import type { RecordPrefill } from '../records/applicationRecord';
 
@@ -11,6 +12,25 @@ const SIGNIFICANT_DIGIT_COUNT = 5;
 export type CalculatorPrefill = Partial<
   Record<'collectedMl' | 'timeSec' | 'outputLMin' | 'speedKmh' | 'swathM' | 'volumeLHa', number>
 >;
+
+interface ResultTarget {
+  sourceId: CalculatorId;
+  targetId: CalculatorId;
+  inputName: keyof CalculatorPrefill;
+}
+
+const RESULT_TARGETS: ResultTarget[] = [
+  { sourceId: 'forwardSpeed', targetId: 'applicationVolume', inputName: 'speedKmh' },
+  { sourceId: 'nozzleOutput', targetId: 'applicationVolume', inputName: 'outputLMin' },
+  { sourceId: 'applicationVolume', targetId: 'waterForArea', inputName: 'volumeLHa' },
+  { sourceId: 'applicationVolume', targetId: 'productPerTank', inputName: 'volumeLHa' },
+  { sourceId: 'applicationVolume', targetId: 'tankMix', inputName: 'volumeLHa' },
+];
+
+/** Returns the inputs of other calculators that take the result of `sourceId`. */
+export function getResultTargets(sourceId: CalculatorId): ResultTarget[] {
+  return RESULT_TARGETS.filter((target) => target.sourceId === sourceId);
+}
 
 /** Shortens a calculated value, which can be a recurring decimal, for use in an input. */
 export function roundPrefillValue(value: number): number {

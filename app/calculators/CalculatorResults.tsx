@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ResultCard } from '@/src/components/calculators/ResultCard';
+import { WorkingSteps } from '@/src/components/calculators/WorkingSteps';
+import { ActionButton } from '@/src/components/controls/ActionButton';
+import { StatusCard } from '@/src/components/feedback/StatusCard';
+import type { CalculatorOutput } from '@/src/forms/calculators/calculatorSchemas';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { CALCULATOR_TITLES, type CalculatorId } from '@/src/models/calculators';
+import { getResultTargets } from '@/src/models/calculators/prefill';
+import { formatResultGroups } from '@/src/models/calculators/resultGroups';
+import { spacing } from '@/src/themes/spacing';
+
+import { useOpenCalculator } from './useOpenCalculator';
+import { useAddRecord } from '../records/useAddRecord';
+
+interface CalculatorResultsProps {
+  calculatorId: CalculatorId;
+  output: CalculatorOutput;
+}
+
+export function CalculatorResults({ calculatorId, output }: CalculatorResultsProps): ReactElement {
+  const { calculation, resultGroups, recordPrefill } = output;
+  const openCalculator = useOpenCalculator();
+  const addRecord = useAddRecord();
+  useAnnouncement(formatResultGroups(resultGroups));
+
+  return (
+    <View style={styles.results}>
+      {resultGroups.map((group) => (
+        <ResultCard key={group.title} group={group} />
+      ))}
+      <StatusCard
+        tone="warning"
+        title="Check the label"
+        message="Stay within its maximum dose and maximum concentration."
+      />
+      {recordPrefill && (
+        <ActionButton
+          label="Save as record"
+          icon="clipboard-plus-outline"
+          variant="secondary"
+          onPress={() => addRecord(recordPrefill)}
+        />
+      )}
+      {getResultTargets(calculatorId).map(({ targetId, inputName }) => (
+        <ActionButton
+          key={targetId}
+          label={`Use in ${CALCULATOR_TITLES[targetId]}`}
+          icon="arrow-right"
+          variant="secondary"
+          onPress={() => openCalculator(targetId, { [inputName]: calculation.results[0].value })}
+        />
+      ))}
+      <WorkingSteps steps={calculation.workingSteps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ results: { gap: spacing.md } });
