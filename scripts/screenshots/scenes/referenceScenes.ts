@@ -1,3 +1,28 @@
-import type { Scene } from '../scene';
+import { referenceCards } from '@/src/data/referenceCards';
 
-export const referenceScenes: Scene[] = [];
+import { openTool, pressButton, pressRadio, type Scene } from '../scene';
+
+export const referenceScenes: Scene[] = [
+  {
+    name: 'reference',
+    user: { isPro: true },
+    async runSteps(page, captureScreen) {
+      await openTool(page, 'Reference cards');
+      await captureScreen('list');
+      for (const card of referenceCards) {
+        await pressButton(page, `${card.title}, ${card.summary}`);
+        await captureScreen(card.id);
+        await pressButton(page, /^Back$/);
+      }
+      await pressButton(page, 'Spills and first aid');
+      await pressRadio(page, 'Spill');
+      await captureScreen('spill');
+      await pressButton(page, /^Back$/);
+      await pressButton(page, 'Glossary');
+      await page.getByRole('searchbox').fill('dose');
+      await captureScreen('glossary-search');
+      await page.getByRole('searchbox').fill('tractor');
+      await captureScreen('glossary-empty');
+    },
+  },
+];
