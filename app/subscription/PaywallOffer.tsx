@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
+import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { BenefitList } from '@/src/components/subscription/BenefitList';
@@ -26,7 +27,7 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
   const products = productsState.status === 'loaded' ? productsState.products : [];
   const selectedProduct: Product | undefined = products.find(({ id }) => id === selectedId) ?? products[0];
   const { failureStatus, pendingType } = request;
-  const isShownByPlanPicker = failureStatus === 'unavailable' && productsState.status === 'unavailable';
+  const noticeStatus = failureStatus ?? (productsState.status === 'unavailable' ? 'unavailable' : null);
 
   useEffect(() => {
     if (failureStatus) {
@@ -39,14 +40,19 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
       scrollRef={scrollRef}
       footer={<PurchaseButtons product={selectedProduct} request={request} />}
     >
-      {failureStatus && !isShownByPlanPicker && <BillingNotice status={failureStatus} />}
+      {noticeStatus && <BillingNotice status={noticeStatus} />}
+      {productsState.status === 'failed' && (
+        <StatusCard tone="error" title="Could not load the prices" message="Check your signal or Wi-Fi.">
+          <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={reloadProducts} />
+        </StatusCard>
+      )}
       <BenefitList />
       <PlanPicker
-        productsState={productsState}
+        products={products}
+        isLoading={productsState.status === 'loading'}
         selectedId={selectedProduct?.id}
         isDisabled={pendingType !== null}
         onSelect={setSelectedId}
-        onRetry={reloadProducts}
       />
       <SecondaryText>
         Renews automatically at the price shown. To stop, cancel in {STORE_NAME} at least 24 hours before it

@@ -1,62 +1,51 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ProductsState } from '@/src/hooks/subscription/useProducts';
 import type { ProductId } from '@/src/models/entitlement';
+import type { Product } from '@/src/models/product';
 import { sizes, spacing } from '@/src/themes/spacing';
 
-import { BillingNotice } from './BillingNotice';
 import { PlanOption } from './PlanOption';
-import { ActionButton } from '../controls/ActionButton';
 import { LoadingState } from '../feedback/LoadingState';
-import { StatusCard } from '../feedback/StatusCard';
 
 interface PlanPickerProps {
-  productsState: ProductsState;
+  products: readonly Product[];
   selectedId: ProductId | undefined;
+  isLoading: boolean;
   isDisabled: boolean;
   onSelect: (productId: ProductId) => void;
-  onRetry: () => void;
 }
 
-/** The store's plans, or the loading or error state of their query. */
 export function PlanPicker({
-  productsState,
+  products,
   selectedId,
+  isLoading,
   isDisabled,
   onSelect,
-  onRetry,
-}: PlanPickerProps): ReactElement {
-  switch (productsState.status) {
-    case 'loading':
-      return (
-        <View style={styles.loading}>
-          <LoadingState />
-        </View>
-      );
-    case 'unavailable':
-      return <BillingNotice status="unavailable" />;
-    case 'failed':
-      return (
-        <StatusCard tone="error" title="Could not load the prices" message="Check your signal or Wi-Fi.">
-          <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={onRetry} />
-        </StatusCard>
-      );
-    case 'loaded':
-      return (
-        <View role="radiogroup" aria-label="Plan" style={styles.options}>
-          {productsState.products.map((product) => (
-            <PlanOption
-              key={product.id}
-              product={product}
-              isSelected={product.id === selectedId}
-              isDisabled={isDisabled}
-              onSelect={() => onSelect(product.id)}
-            />
-          ))}
-        </View>
-      );
+}: PlanPickerProps): ReactElement | null {
+  if (isLoading) {
+    return (
+      <View style={styles.loading}>
+        <LoadingState />
+      </View>
+    );
   }
+  if (products.length === 0) {
+    return null;
+  }
+  return (
+    <View role="radiogroup" aria-label="Plan" style={styles.options}>
+      {products.map((product) => (
+        <PlanOption
+          key={product.id}
+          product={product}
+          isSelected={product.id === selectedId}
+          isDisabled={isDisabled}
+          onSelect={() => onSelect(product.id)}
+        />
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

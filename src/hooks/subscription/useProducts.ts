@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/src/contexts/ServicesContext';
 import type { ProductsResult } from '@/src/services/billing/billing';
 
-export type ProductsState = ProductsResult | { status: 'loading' };
+type ProductsState = ProductsResult | { status: 'loading' };
 
 /** Queries the store's products on mount and after each `reloadProducts`. */
 export function useProducts(): { productsState: ProductsState; reloadProducts: () => void } {
