@@ -13,7 +13,8 @@ export const deviceFileSystem: FileSystem = {
   },
 
   async sharePdf({ fileName, html, pageSize }) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
+    // Without `textZoom`, Android's WebView applies the system font scale, and the pages overflow.
+    const { uri } = await printToFileAsync({ html, ...pageSize, textZoom: 100 });
     // The printed file has a UUID for a name, and the share sheet shows the name on disk.
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
