@@ -1,0 +1,96 @@
+import { type BaseUnit, convertToDisplayUnit, formatDecimal } from '../../amounts';
+import { formatDate } from '../../dates';
+import { type ApplicationRecord, type AppliedProduct, formatSite } from '../../records/applicationRecord';
+import { formatTotalHours } from '../duration';
+
+/** The most digits that fit on one line of an amount column. A wrapped number reads as two numbers. */
+const MAX_SIGNIFICANT_DIGITS = 7;
+
+/** Each paragraph starts on a new line. Empty and undefined paragraphs are not printed. */
+export type Paragraphs = (string | undefined)[];
+
+/** A column has either one cell per record or one cell per product. `width` is in points. */
+type PdfColumn = { header: string; width: number } & (
+  | { getRecordText(record: ApplicationRecord): Paragraphs }
+  | { getProductText(product: AppliedProduct): Paragraphs }
+);
+
+function formatWithUnit(value: number | undefined, unit: string): string | undefined {
+  return value === undefined
+    ? undefined
+    : `${formatDecimal(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)))} ${unit}`;
+}
+
+function formatInDisplayUnit(baseValue: number | undefined, baseUnit: BaseUnit): string | undefined {
+  if (baseValue === undefined) {
+    return undefined;
+  }
+  const { value, unit } = convertToDisplayUnit(baseValue, baseUnit);
+  return formatWithUnit(value, unit);
+}
+
+function formatWind({ windSpeedKmh, windDirection }: ApplicationRecord): string {
+  return [formatWithUnit(windSpeedKmh, 'km/h'), windDirection && `from ${windDirection}`]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function addLabel(label: string, text: string | undefined): string | undefined {
+  return text && `${label}: ${text}`;
+}
+
+/** The 16 columns of Annex F, in order. */
+export const PDF_COLUMNS: PdfColumn[] = [
+  { header: 'Worker’s name', width: 51, getRecordText: (record) => [record.operator] },
+  { header: 'Job reference', width: 42, getRecordText: (record) => [record.jobReference] },
+  { header: 'Date', width: 33, getRecordText: (record) => [formatDate(record.date)] },
+  { header: 'Site treated', width: 66, getRecordText: (record) => [formatSite(record)] },
+  {
+    header: 'Crop, area, material or structure treated',
+    width: 54,
+    getRecordText: (record) => [record.crop],
+  },
+  { header: 'Reason for treatment', width: 55.5, getRecordText: (record) => [record.reason] },
+  {
+    header: 'Product and MAPP or HSE number',
+    width: 81,
+    getProductText: (product) => [product.product, product.authorisationNo],
+  },
+  {
+    header: 'Dose of product applied',
+    width: 39,
+    getProductText: (product) => [formatWithUnit(product.dosePerHa, `${product.doseUnit}/ha`)],
+  },
+  {
+    header: 'Volume applied',
+    width: 39,
+    getRecordText: (record) => [formatWithUnit(record.waterVolLHa, 'L/ha')],
+  },
+  {
+    header: 'Total amount of product used',
+    width: 39,
+    getProductText: (product) => [formatInDisplayUnit(product.totalProduct, product.doseUnit)],
+  },
+  {
+    header: 'Total area treated',
+    width: 39,
+    getRecordText: (record) => [formatInDisplayUnit(record.areaHa, 'ha')],
+  },
+  { header: 'Start time', width: 25.5, getRecordText: (record) => [record.startTime] },
+  { header: 'Finish time', width: 25.5, getRecordText: (record) => [record.endTime] },
+  { header: 'Total hours', width: 30, getRecordText: (record) => [formatTotalHours(record)] },
+  {
+    header: 'Weather conditions',
+    width: 57,
+    getRecordText: (record) => [record.weather, addLabel('Wind', formatWind(record))],
+  },
+  {
+    header: 'Other relevant information',
+    width: 127.5,
+    getRecordText: (record) => [
+      record.notes,
+      addLabel('Equipment', record.equipment),
+      addLabel('Buffer', record.buffer),
+    ],
+  },
+];
