@@ -1,4 +1,3 @@
-import { subDays } from 'date-fns/subDays';
 
 import { getChecklist } from '@/src/data/checklists';
 import { toCalendarDate } from '@/src/models/dates';
@@ -8,6 +7,7 @@ import { CHECKLIST_KINDS, getCurrentItems } from '@/src/models/logs/checklist';
 import type { ChecklistRun } from '@/src/models/logs/checklistRun';
 import type { CpdEntry } from '@/src/models/logs/cpdEntry';
 import type { CpdScheme } from '@/src/models/logs/cpdScheme';
+import { subDays } from 'date-fns/subDays';
 
 import { SAMPLE_NOW } from './user';
 

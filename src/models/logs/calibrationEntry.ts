@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { formatAmount } from '../amounts';
+import { calculateNozzleOutput } from '../calculators';
 import { logEntrySchema, textSchema } from '../logEntry';
 
 export const calibrationEntrySchema = logEntrySchema.extend({
@@ -12,3 +14,13 @@ export const calibrationEntrySchema = logEntrySchema.extend({
   swathM: z.number().positive().optional(),
 });
 export type CalibrationEntry = z.infer<typeof calibrationEntrySchema>;
+
+export type OutputMeasurement = Pick<CalibrationEntry, 'collectedMl' | 'timeSec'>;
+
+export function getOutputLMin({ collectedMl, timeSec }: OutputMeasurement): number {
+  return calculateNozzleOutput({ collectedMl, timeSec }).results[0].value;
+}
+
+export function formatOutput(measurement: OutputMeasurement): string {
+  return formatAmount(getOutputLMin(measurement), 'L/min');
+}

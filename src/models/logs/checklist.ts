@@ -18,3 +18,9 @@ export interface Checklist {
 export function getCurrentItems(checklist: Checklist): ChecklistItem[] {
   return checklist.sections.flatMap((section) => section.items);
 }
+
+/** `itemId` is unknown only in a run that was restored from a later version of the app. */
+export function getItemText(checklist: Checklist, itemId: string): string {
+  const item = [...getCurrentItems(checklist), ...checklist.retiredItems].find(({ id }) => id === itemId);
+  return item?.text ?? 'An item from a newer checklist. Update the app to read it.';
+}

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { compareStrings } from '@/src/utils/compareStrings';
+
 import { instantSchema } from '../dates';
 import { idSchema } from '../entity';
-import { type Checklist, CHECKLIST_KINDS, getCurrentItems } from './checklist';
+import { type Checklist, CHECKLIST_KINDS, type ChecklistKind, getCurrentItems } from './checklist';
 
 /** A saved completion of a checklist. It is never edited. */
 export const checklistRunSchema = z.object({
@@ -24,4 +26,11 @@ export function partitionItemIds(
     tickedItemIds: itemIds.filter((itemId) => tickedItemIds.includes(itemId)),
     untickedItemIds: itemIds.filter((itemId) => !tickedItemIds.includes(itemId)),
   };
+}
+
+/** Returns the runs of `kind`, newest first. */
+export function selectRunHistory(runs: readonly ChecklistRun[], kind: ChecklistKind): ChecklistRun[] {
+  return runs
+    .filter((run) => run.kind === kind)
+    .sort((first, second) => compareStrings(second.completedAt, first.completedAt));
 }

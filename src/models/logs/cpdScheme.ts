@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema } from '../dates';
-import { textSchema } from '../logEntry';
+import { textSchema, type Timestamps } from '../logEntry';
 
 export const cpdSchemeSchema = z.object({
   name: textSchema.optional(),
@@ -12,3 +12,8 @@ export const cpdSchemeSchema = z.object({
   updatedAt: instantSchema,
 });
 export type CpdScheme = z.infer<typeof cpdSchemeSchema>;
+
+export type CpdSchemeSettings = Omit<CpdScheme, keyof Timestamps>;
+
+/** Applies until the user saves a scheme: calendar years, and no target. */
+export const DEFAULT_CPD_SCHEME: CpdSchemeSettings = { startMonth: 1 };

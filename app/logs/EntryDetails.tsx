@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+
+import { ActionButton } from '@/src/components/controls/ActionButton';
+import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
+import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
+import { useLogEntry } from '@/src/hooks/logs/useLogEntry';
+import { useAsyncAction } from '@/src/hooks/useAsyncAction';
+import type { LogEntry } from '@/src/models/logEntry';
+import type { LogStore } from '@/src/stores/logs/logStore';
+
+import { useRootNavigation } from '../navigation/rootStack';
+
+interface EntryDetailsProps<Entry extends LogEntry> {
+  store: LogStore<Entry>;
+  entryId: string;
+  renderEntry: (entry: Entry) => ReactNode;
+  onEdit: () => void;
+}
+
+/** The body of a screen that shows one entry, with Edit and Delete. It closes once the entry is deleted. */
+export function EntryDetails<Entry extends LogEntry>({
+  store,
+  entryId,
+  renderEntry,
+  onEdit,
+}: EntryDetailsProps<Entry>): ReactElement | null {
+  const navigation = useRootNavigation();
+  const entry = useLogEntry(store, entryId);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const deletion = useAsyncAction(async () => {
+    setIsConfirmingDelete(false);
+    await store.getState().deleteItem(entryId);
+  }, 'Could not delete the entry. Try again.');
+
+  useEffect(() => {
+    if (!entry) {
+      navigation.goBack();
+    }
+  }, [entry, navigation]);
+
+  if (!entry) {
+    return null;
+  }
+  return (
+    <ScrollScreen
+      footer={
+        <ButtonRow>
+          <ActionButton
+            label="Delete"
+            icon="delete-outline"
+            variant="destructive"
+            isLoading={deletion.isPending}
+            onPress={() => setIsConfirmingDelete(true)}
+            style={rowButtonStyle}
+          />
+          <ActionButton
+            label="Edit"
+            icon="pencil-outline"
+            isDisabled={deletion.isPending}
+            onPress={onEdit}
+            style={rowButtonStyle}
+          />
+        </ButtonRow>
+      }
+    >
+      {renderEntry(entry)}
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          title="Delete this entry?"
+          message="This cannot be undone."
+          confirmLabel="Delete entry"
+          isDestructive
+          onConfirm={deletion.runAction}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/src/components/controls/ListRow';
+import { useStores } from '@/src/contexts/StoresContext';
+import { formatDate } from '@/src/models/dates';
+import { formatOutput } from '@/src/models/logs/calibrationEntry';
+
+import type { ScreenProps } from '../../navigation/rootStack';
+import { EntryList } from '../EntryList';
+
+export function CalibrationLogScreen({ navigation }: ScreenProps<'CalibrationLog'>): ReactElement {
+  const { calibrationEntries } = useStores();
+  return (
+    <EntryList
+      log="calibrationEntries"
+      store={calibrationEntries}
+      subject="calibrations"
+      emptyIcon="beaker-outline"
+      emptyMessage="Log a jug test to get your nozzle’s output in litres a minute."
+      addLabel="Add calibration"
+      onAdd={() => navigation.navigate('CalibrationEditor', {})}
+      renderEntry={(entry) => (
+        <ListRow
+          title={`${entry.sprayerName}, ${entry.nozzle}`}
+          description={`${formatDate(entry.date)} · ${formatOutput(entry)} at ${entry.pressureBar} bar`}
+          onPress={() => navigation.navigate('CalibrationEntry', { entryId: entry.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,152 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { MemoryServicesOptions } from '@/dev/createMemoryServices';
+import { buildChecklistRun } from '@/dev/sampleData/fieldLogs';
+import { getChecklist } from '@/src/data/checklists';
+import { CHECKLIST_KINDS, getCurrentItems } from '@/src/models/logs/checklist';
+import type { TestServices } from '@/test/createTestServices';
+import { advanceTimers, relaunchApp, renderApp } from '@/test/renderApp';
+import { getRow, openTool, pressButton, type User } from '@/test/userActions';
+
+const ITEMS = getCurrentItems(getChecklist('preuse'));
+const STORED_TICKS = { preuse: { runId: 'run-1', tickedItemIds: [ITEMS[0].id] } };
+
+async function openChecklist(options?: MemoryServicesOptions) {
+  const app = await renderApp(options);
+  await openTool(app.user, 'Pre-use checklist');
+  return app;
+}
+
+async function relaunchIntoChecklist(services: TestServices) {
+  const { user } = await relaunchApp(services);
+  await openTool(user, 'Pre-use checklist');
+}
+
+function getCheckbox(itemIndex: number) {
+  return screen.getByRole('checkbox', { name: ITEMS[itemIndex].text });
+}
+
+async function pressCheckbox(user: User, itemIndex: number) {
+  await user.press(getCheckbox(itemIndex));
+  await advanceTimers();
+}
+
+function getStoredRuns({ storage }: TestServices) {
+  return JSON.parse(storage.entries.get('checklistRuns:0000') ?? '[]');
+}
+
+it.each(CHECKLIST_KINDS)('shows a free user one checkbox for each item of the %s checklist', async (kind) => {
+  const { user } = await renderApp();
+
+  await openTool(user, getChecklist(kind).title);
+
+  expect(screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel)).toEqual(
+    getCurrentItems(getChecklist(kind)).map((item) => item.text),
+  );
+});
+
+describe('ticking', () => {
+  it('shows a tick before it is written', async () => {
+    const { services } = await openChecklist();
+
+    fireEvent.press(getCheckbox(0));
+
+    expect(getCheckbox(0)).toBeChecked();
+    expect(services.storage.writtenKeys).not.toContain('checklistTicks');
+    await advanceTimers();
+  });
+
+  it('keeps every one of a rapid series of changes after a relaunch', async () => {
+    const { services } = await openChecklist();
+
+    [0, 1, 2, 1].forEach((itemIndex) => fireEvent.press(getCheckbox(itemIndex)));
+    await advanceTimers();
+    await relaunchIntoChecklist(services);
+
+    expect(
+      screen.getAllByRole('checkbox', { checked: true }).map((checkbox) => checkbox.props.accessibilityLabel),
+    ).toEqual([ITEMS[0].text, ITEMS[2].text]);
+  });
+
+  it('reverts and reports a tick whose write fails', async () => {
+    const { user, services } = await openChecklist();
+    services.storage.injectFailure('write');
+
+    await pressCheckbox(user, 0);
+
+    expect(getCheckbox(0)).not.toBeChecked();
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  });
+
+  it('clears the ticks but not the history on Reset', async () => {
+    const { user, services } = await openChecklist({
+      checklistTicks: STORED_TICKS,
+      checklistRuns: [buildChecklistRun()],
+    });
+
+    await pressButton(user, 'Reset');
+    await pressButton(user, 'Clear ticks');
+    await relaunchIntoChecklist(services);
+
+    expect(screen.getByText('0 of 16 ticked')).toBeOnTheScreen();
+    expect(getRow('History')).toHaveAccessibleName('History, Last saved 15 Jun 2027, 10:00');
+  });
+});
+
+describe('saving', () => {
+  it('stores the ids of ticked and unticked items, then clears the ticks', async () => {
+    const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
+
+    await pressButton(user, 'Save');
+
+    expect(getStoredRuns(services)).toEqual([
+      buildChecklistRun({ id: 'run-1', untickedItemIds: ITEMS.slice(1).map((item) => item.id) }),
+    ]);
+    expect(screen.getByText('0 of 16 ticked')).toBeOnTheScreen();
+  });
+
+  it('includes a tick whose write is still pending', async () => {
+    const { services } = await openChecklist();
+
+    fireEvent.press(getCheckbox(3));
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await advanceTimers();
+
+    expect(getStoredRuns(services)).toMatchObject([{ tickedItemIds: [ITEMS[3].id] }]);
+  });
+
+  it('stores one run on a double tap', async () => {
+    const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
+
+    await pressButton(user, 'Save');
+    await pressButton(user, 'Save');
+
+    expect(getStoredRuns(services)).toHaveLength(1);
+  });
+
+  it('reports a failed write and keeps the ticks', async () => {
+    const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
+    services.storage.injectFailure('write', 'checklistRuns');
+
+    await pressButton(user, 'Save');
+
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    expect(getCheckbox(0)).toBeChecked();
+  });
+
+  it('starts a separate run after a kill between storing a run and clearing its ticks', async () => {
+    const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
+    services.storage.injectFailure('write', 'checklistTicks');
+    await pressButton(user, 'Save');
+    services.storage.clearFailure();
+    await relaunchIntoChecklist(services);
+
+    await pressCheckbox(user, 1);
+    await pressButton(user, 'Save');
+
+    expect(getStoredRuns(services)).toMatchObject([
+      { tickedItemIds: [ITEMS[0].id] },
+      { tickedItemIds: [ITEMS[1].id] },
+    ]);
+  });
+});

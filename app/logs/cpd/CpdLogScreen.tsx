@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/src/components/controls/ListRow';
+import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
+import { useStores } from '@/src/contexts/StoresContext';
+import { useLoadedStore } from '@/src/hooks/useLoadedStore';
+import { formatDate } from '@/src/models/dates';
+import { DEFAULT_CPD_SCHEME } from '@/src/models/logs/cpdScheme';
+import { formatCount } from '@/src/utils/formatCount';
+
+import type { ScreenProps } from '../../navigation/rootStack';
+import { EntryList } from '../EntryList';
+import { CpdSummary } from './CpdSummary';
+
+export function CpdLogScreen({ navigation }: ScreenProps<'CpdLog'>): ReactElement {
+  const { cpdEntries, cpdScheme } = useStores();
+  const scheme = useLoadedStore(cpdScheme);
+  return (
+    <LoadBoundary states={[scheme]} subject="CPD log">
+      <EntryList
+        log="cpdEntries"
+        store={cpdEntries}
+        subject="CPD entries"
+        emptyIcon="certificate-outline"
+        emptyMessage="This is your own tally. You still need to claim your points from your scheme."
+        addLabel="Add CPD entry"
+        onAdd={() => navigation.navigate('CpdEditor', {})}
+        header={<CpdSummary scheme={scheme.value ?? DEFAULT_CPD_SCHEME} />}
+        renderEntry={(entry) => (
+          <ListRow
+            title={entry.activity}
+            description={`${formatDate(entry.date)} · ${formatCount(entry.points, 'point')}`}
+            onPress={() => navigation.navigate('CpdEntry', { entryId: entry.id })}
+          />
+        )}
+      />
+    </LoadBoundary>
+  );
+}

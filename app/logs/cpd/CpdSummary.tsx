@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { ListRow } from '@/src/components/controls/ListRow';
+import { Section } from '@/src/components/layout/Section';
+import { CpdYearCard } from '@/src/components/logs/CpdYearCard';
+import { ValueList } from '@/src/components/logs/ValueList';
+import { useServices } from '@/src/contexts/ServicesContext';
+import { useStores } from '@/src/contexts/StoresContext';
+import { toCalendarDate } from '@/src/models/dates';
+import { calculateYearTotals, formatSchemeYear } from '@/src/models/logs/cpdPoints';
+import type { CpdSchemeSettings } from '@/src/models/logs/cpdScheme';
+import { formatCount } from '@/src/utils/formatCount';
+
+import { useRootNavigation } from '../../navigation/rootStack';
+import { useFeatureGate } from '../../navigation/useFeatureGate';
+
+/** The part of the CPD log above its entries: the totals by scheme year, and the link to the scheme. */
+export function CpdSummary({ scheme }: { scheme: CpdSchemeSettings }): ReactElement {
+  const navigation = useRootNavigation();
+  const today = toCalendarDate(useServices().clock.getNow());
+  const entries = useStore(useStores().cpdEntries, (state) => state.items);
+  const { isLocked, openIfUnlocked } = useFeatureGate('cpdLog');
+  const { currentTotal, earlierTotals } = calculateYearTotals(entries, scheme.startMonth, today);
+
+  return (
+    <>
+      <CpdYearCard total={currentTotal} scheme={scheme} />
+      <ListRow
+        title="Your scheme"
+        description={scheme.name ?? 'Set its name, year and target'}
+        isLocked={isLocked}
+        onPress={() => openIfUnlocked(() => navigation.navigate('CpdScheme'))}
+      />
+      {earlierTotals.length > 0 && (
+        <Section title="Earlier years">
+          <ValueList
+            rows={earlierTotals.map(({ schemeYear, points }) => ({
+              label: formatSchemeYear(schemeYear, scheme.startMonth),
+              value: formatCount(points, 'point'),
+            }))}
+          />
+        </Section>
+      )}
+      {entries.length > 0 && <Section title="History" />}
+    </>
+  );
+}
