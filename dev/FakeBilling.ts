@@ -1,4 +1,3 @@
-
 import { instantSchema } from '@/src/models/dates';
 import {
   type ActiveVerification,
