@@ -19,6 +19,10 @@ export function useEntryGate<Entry extends LogEntry>(log: LimitedLog, store: Log
 
   return async (openEditor) => {
     await store.getState().loadState();
+    // The user may have left during the load, or the first tap of a double tap has already navigated.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const { status, items } = store.getState();
     if (status === 'failed') {
       showMessage('Could not open your log. Try again.');

@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useServices } from '@/src/contexts/ServicesContext';
@@ -11,7 +11,8 @@ import { PickerInput } from './PickerInput';
 
 /** A date up to today. The form value is a calendar date, or an empty string. */
 export function DateField({ name, label, hint }: FieldProps): ReactElement {
-  const now = useServices().clock.getNow();
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => clock.getNow());
   const { field, fieldState } = useController({ name });
   const calendarDate: string = field.value;
   return (
@@ -23,6 +24,7 @@ export function DateField({ name, label, hint }: FieldProps): ReactElement {
         initialValue={calendarDate ? parseISO(calendarDate) : now}
         maximumDate={endOfDay(now)}
         isInvalid={fieldState.invalid}
+        onOpen={() => setNow(clock.getNow())}
         onConfirm={(date) => field.onChange(toCalendarDate(date))}
       />
     </FieldFrame>

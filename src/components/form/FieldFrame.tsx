@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
@@ -19,11 +19,15 @@ interface FieldFrameProps extends Omit<FieldProps, 'name'> {
   children: ReactNode;
 }
 
+/** Collects the view of each field by label, for a screen that scrolls to its fields. */
+export const FieldViewsContext = createContext<Map<string, View | null> | null>(null);
+
 /** Puts the label above the input, where it can wrap, and the error under it. */
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactElement {
   const colors = useColors();
+  const fieldViews = useContext(FieldViewsContext);
   return (
-    <View style={styles.frame}>
+    <View ref={(view) => void fieldViews?.set(label, view)} style={styles.frame}>
       <Text variant="titleSmall">{label}</Text>
       {hint !== undefined && <SecondaryText>{hint}</SecondaryText>}
       {children}

@@ -27,6 +27,8 @@ function AndroidPicker({
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, value) => onConfirm(value),
       onDismiss,
+      // Without this, a dialog that fails to open stays mounted and the field ignores further presses.
+      onError: onDismiss,
     }),
   );
   useEffect(() => {

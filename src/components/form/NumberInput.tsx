@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import type { RefCallBack } from 'react-hook-form';
+import { TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
+
+import { SecondaryText } from '../layout/SecondaryText';
 
 interface NumberInputProps {
   label: string;
@@ -32,8 +36,19 @@ export function NumberInput({
       value={text}
       onChangeText={onChangeText}
       error={isInvalid}
-      right={<TextInput.Affix text={unit} />}
+      // Paper's `TextInput.Affix` is invisible while the input is empty and unfocused.
+      render={(inputProps) => (
+        <View style={styles.row}>
+          <NativeTextInput {...inputProps} style={[inputProps.style, styles.input]} />
+          <SecondaryText>{unit}</SecondaryText>
+        </View>
+      )}
       style={{ backgroundColor: colors.surface }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  input: { flex: 1, minWidth: 0 },
+});

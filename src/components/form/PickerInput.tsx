@@ -13,6 +13,8 @@ interface PickerInputProps extends Omit<DateTimePickerProps, 'onDismiss'> {
   /** Empty when no value is set. */
   valueText: string;
   isInvalid?: boolean;
+  /** Called as the picker opens, so that the caller can update props that depend on the current time. */
+  onOpen?: () => void;
   /** Buttons shown beside the input. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export function PickerInput({
   valueText,
   isInvalid = false,
   children,
+  onOpen,
   onConfirm,
   ...pickerProps
 }: PickerInputProps): ReactElement {
@@ -32,6 +35,7 @@ export function PickerInput({
 
   function openPicker(): void {
     Keyboard.dismiss();
+    onOpen?.();
     setIsOpen(true);
   }
 

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import type { QuantityRange, QuantityText } from '@/src/forms/numberRules';
-import { spacing } from '@/src/themes/spacing';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { NumberInput } from './NumberInput';
-import { ChoiceChips } from '../controls/ChoiceChips';
+import { QuantityInput } from './QuantityInput';
 
 interface QuantityFieldProps extends FieldProps {
   range: Pick<QuantityRange, 'units' | 'unitSuffix'>;
@@ -20,27 +17,19 @@ export function QuantityField({ name, label, hint, range }: QuantityFieldProps):
     fieldState,
   } = useController({ name });
   const quantity: QuantityText = value;
-  const { units, unitSuffix = '' } = range;
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <View style={styles.controls}>
-        <NumberInput
-          ref={ref}
-          label={label}
-          unit={`${quantity.unit}${unitSuffix}`}
-          text={quantity.text}
-          isInvalid={fieldState.invalid}
-          onChangeText={(text) => onChange({ ...quantity, text })}
-        />
-        <ChoiceChips
-          label={`${label} unit`}
-          choices={units.map((unit) => ({ value: unit, label: `${unit}${unitSuffix}` }))}
-          selectedValue={quantity.unit}
-          onSelect={(unit) => onChange({ ...quantity, unit })}
-        />
-      </View>
+      <QuantityInput
+        ref={ref}
+        label={label}
+        text={quantity.text}
+        unit={quantity.unit}
+        units={range.units}
+        unitSuffix={range.unitSuffix}
+        isInvalid={fieldState.invalid}
+        onChangeText={(text) => onChange({ ...quantity, text })}
+        onChangeUnit={(unit) => onChange({ ...quantity, unit })}
+      />
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({ controls: { gap: spacing.sm } });

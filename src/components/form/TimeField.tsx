@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useServices } from '@/src/contexts/ServicesContext';
@@ -9,12 +9,17 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerInput } from './PickerInput';
 import { ActionButton } from '../controls/ActionButton';
 
+interface TimeFieldProps extends FieldProps {
+  /** The name of another field to validate again when this one changes. */
+  dependentName?: string;
+}
+
 /** An optional time with Now and Clear buttons. The form value is `HH:mm`, or an empty string. */
-export function TimeField({ name, label, hint }: FieldProps): ReactElement {
+export function TimeField({ name, label, hint, dependentName }: TimeFieldProps): ReactElement {
   const { clock } = useServices();
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState } = useController({ name, rules: { deps: dependentName } });
   const timeOfDay: string = field.value;
-  const now = clock.getNow();
+  const [now, setNow] = useState(() => clock.getNow());
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <PickerInput
@@ -23,6 +28,7 @@ export function TimeField({ name, label, hint }: FieldProps): ReactElement {
         valueText={timeOfDay}
         initialValue={timeOfDay ? parseISO(`${toCalendarDate(now)}T${timeOfDay}`) : now}
         isInvalid={fieldState.invalid}
+        onOpen={() => setNow(clock.getNow())}
         onConfirm={(date) => field.onChange(toTimeOfDay(date))}
       >
         {timeOfDay !== '' && (
