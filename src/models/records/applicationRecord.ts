@@ -12,6 +12,9 @@ export const MAX_AUTHORISATION_NO_LENGTH = 20;
 /** The compass point that the wind blows from. */
 export const WIND_DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
+export const areaUnitSchema = z.enum(['m²', 'ha']);
+export const productUnitSchema = z.enum(['L', 'mL', 'kg', 'g']);
+
 const appliedProductSchema = z.object({
   product: z.string().min(1).max(MAX_PRODUCT_NAME_LENGTH),
   authorisationNo: z.string().min(1).max(MAX_AUTHORISATION_NO_LENGTH).optional(),
@@ -19,6 +22,10 @@ const appliedProductSchema = z.object({
   /** The unit of both `dosePerHa` and `totalProduct`. */
   doseUnit: z.enum(['L', 'kg']),
   totalProduct: z.number().positive().optional(),
+  /** For display only: `dosePerHa` is always in `doseUnit`. */
+  typedDoseUnit: productUnitSchema.optional(),
+  /** For display only. Absent if `totalProduct` was calculated from the dose and the area. */
+  typedTotalUnit: productUnitSchema.optional(),
 });
 export type AppliedProduct = z.infer<typeof appliedProductSchema>;
 
@@ -30,6 +37,8 @@ export const applicationRecordSchema = logEntrySchema.extend({
   crop: textSchema.optional(),
   reason: textSchema.optional(),
   areaHa: z.number().positive(),
+  /** For display only: `areaHa` is always in hectares. */
+  typedAreaUnit: areaUnitSchema.optional(),
   products: z.array(appliedProductSchema).min(1).max(MAX_PRODUCT_COUNT),
   waterVolLHa: z.number().positive().optional(),
   equipment: textSchema.optional(),

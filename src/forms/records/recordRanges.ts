@@ -1,0 +1,13 @@
+import type { AreaUnit, ProductUnit } from '@/src/models/amounts';
+
+import type { NumberRange, QuantityRange } from '../numberRules';
+import { AREA_RANGE, DOSE_RANGE } from '../ranges';
+
+/** From 1 m², because a spot treatment can be smaller than the calculators' minimum. */
+export const TREATED_AREA_RANGE: QuantityRange<AreaUnit> = { ...AREA_RANGE, min: 0.0001 };
+export const TOTAL_PRODUCT_RANGE: QuantityRange<ProductUnit> = {
+  min: 0.00001,
+  max: 50_000,
+  units: DOSE_RANGE.units,
+};
+export const WIND_SPEED_RANGE: NumberRange = { min: 0, max: 100, unit: 'km/h' };
