@@ -1,4 +1,4 @@
-import { getTopic } from '@/src/data/questionBank';
+import { getTopic, getTopicQuestions } from '@/src/data/questionBank';
 import { allQuestions } from '@/src/data/questions';
 import type { Question } from '@/src/models/content';
 import { type Attempt, createAttempt } from '@/src/models/revision/attempt';
@@ -36,4 +36,11 @@ export function buildAttempts(count: number, questions = allQuestions): Attempt[
       subMinutes(SAMPLE_NOW, (count - index) * MINUTES_BETWEEN_ATTEMPTS).toISOString(),
     ),
   );
+}
+
+/** Answers the first questions of a topic: `correctCount` correctly, then `incorrectCount` incorrectly. */
+export function buildTopicAttempts(topicId: string, correctCount: number, incorrectCount = 0): Attempt[] {
+  return getTopicQuestions(topicId)
+    .slice(0, correctCount + incorrectCount)
+    .map((question, index) => buildAttempt(question, index < correctCount));
 }

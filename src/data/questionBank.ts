@@ -1,6 +1,5 @@
 import { canOpenTopic } from '@/src/models/access';
 import type { Bank, Question, Topic } from '@/src/models/content';
-import { STUDY_ROUTE_DEFINITIONS, type StudyRoute } from '@/src/models/profile';
 import { groupItems } from '@/src/utils/groupItems';
 
 import { allQuestions } from './questions';
@@ -28,10 +27,6 @@ export function getBankTopics(bank: Bank): Topic[] {
   return allTopics.filter((topic) => topic.bank === bank);
 }
 
-export function getRouteTopics(route: StudyRoute): Topic[] {
-  return STUDY_ROUTE_DEFINITIONS[route].banks.flatMap(getBankTopics);
-}
-
 export function getTopicQuestions(topicId: string): readonly Question[] {
   return questionsByTopicId.get(topicId) ?? [];
 }
@@ -43,4 +38,20 @@ export function findQuestion(questionId: string): Question | undefined {
 
 export function canOpenQuestion(question: Question, isPro: boolean): boolean {
   return canOpenTopic(getTopic(question.topicId), isPro);
+}
+
+export function getBankQuestions(bank: Bank): Question[] {
+  return getBankTopics(bank).flatMap((topic) => getTopicQuestions(topic.id));
+}
+
+export function getUnlockedQuestions(banks: readonly Bank[], isPro: boolean): Question[] {
+  return banks.flatMap(getBankQuestions).filter((question) => canOpenQuestion(question, isPro));
+}
+
+export function getPanelQuestions(labelPanelId: string): Question[] {
+  return allQuestions.filter((question) => question.labelPanelId === labelPanelId);
+}
+
+export function canOpenPanel(labelPanelId: string, isPro: boolean): boolean {
+  return getPanelQuestions(labelPanelId).every((question) => canOpenQuestion(question, isPro));
 }

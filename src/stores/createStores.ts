@@ -1,4 +1,5 @@
 import { type Profile, profileSchema } from '@/src/models/profile';
+import { type TestDates, testDatesSchema } from '@/src/models/revision/dailyTarget';
 import type { Services } from '@/src/services/services';
 
 import { type CalculatorInputStore, createCalculatorInputStore } from './calculatorInputStore';
@@ -7,6 +8,7 @@ import { createFieldLogStores, type FieldLogStores } from './logs/fieldLogStores
 import { createMessageStore, type MessageStore } from './messageStore';
 import { createRecordStores, type RecordStores } from './records/recordStores';
 import { type AttemptStore, createAttemptStore } from './revision/attemptStore';
+import { createMockTestStore, type MockTestStore } from './revision/mockTestStore';
 import { createValueStore, type ValueStore } from './storage/valueStore';
 import type { StoreDependencies } from './storeDependencies';
 
@@ -15,6 +17,8 @@ export interface Stores extends RecordStores, FieldLogStores {
   profile: ValueStore<Profile>;
   entitlement: EntitlementStore;
   attempts: AttemptStore;
+  mockTests: MockTestStore;
+  testDates: ValueStore<TestDates>;
   calculatorInputs: CalculatorInputStore;
   messages: MessageStore;
 }
@@ -36,6 +40,8 @@ export function createStores({
     profile: createValueStore(storage, 'profile', profileSchema),
     entitlement,
     attempts,
+    mockTests: createMockTestStore(dependencies, attempts),
+    testDates: createValueStore(storage, 'testDates', testDatesSchema),
     calculatorInputs: createCalculatorInputStore(),
     messages: createMessageStore(),
     ...createRecordStores(dependencies),

@@ -14,7 +14,13 @@ export async function loadLaunchState(storage: KeyValueStorage, stores: Stores):
   } catch {
     return 'failed';
   }
-  const launchStores = [stores.profile, stores.entitlement, stores.attempts];
+  const launchStores = [
+    stores.profile,
+    stores.entitlement,
+    stores.attempts,
+    stores.mockTests,
+    stores.testDates,
+  ];
   await Promise.all(launchStores.map((store) => store.getState().loadState()));
   // Without the profile, the app would treat an existing user as a new one.
   return stores.profile.getState().status === 'loaded' ? 'ready' : 'failed';
