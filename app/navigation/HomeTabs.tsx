@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenHeader } from '@/src/components/layout/ScreenHeader';
+import { HeaderButton, ScreenHeader } from '@/src/components/layout/ScreenHeader';
 import { fonts } from '@/src/themes/fonts';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
+import type { ScreenProps } from './rootStack';
+import { useMockTestExpiry } from '../mockTests/useMockTestExpiry';
 import { ReviseTab } from '../revise/ReviseTab';
 import { SettingsTab } from '../settings/SettingsTab';
 import { ToolsTab } from '../tools/ToolsTab';
@@ -24,9 +26,12 @@ function renderHeader({ route, options }: BottomTabHeaderProps): ReactElement {
   return <ScreenHeader title={route.name} rightActions={options.headerRight?.({ canGoBack: false })} />;
 }
 
-export function HomeTabs(): ReactElement {
+export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The tabs stay mounted under every other screen.
+  useMockTestExpiry();
+
   return (
     <Tabs.Navigator
       screenOptions={({ route }) => ({
@@ -46,7 +51,19 @@ export function HomeTabs(): ReactElement {
         tabBarStyle: { height: sizes.mainTouchTarget + spacing.sm + insets.bottom },
       })}
     >
-      <Tabs.Screen name="Revise" component={ReviseTab} />
+      <Tabs.Screen
+        name="Revise"
+        component={ReviseTab}
+        options={{
+          headerRight: () => (
+            <HeaderButton
+              icon="magnify"
+              label="Search questions"
+              onPress={() => navigation.navigate('QuestionSearch')}
+            />
+          ),
+        }}
+      />
       <Tabs.Screen name="Tools" component={ToolsTab} />
       <Tabs.Screen name="Settings" component={SettingsTab} />
     </Tabs.Navigator>

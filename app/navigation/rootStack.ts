@@ -5,6 +5,9 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { CalculatorId } from '@/src/models/calculators';
+import type { Bank } from '@/src/models/content';
+
 import type { CalculatorParamList } from '../calculators/calculatorParams';
 import type { ExportParamList } from '../export/exportParams';
 import type { LogParamList } from '../logs/logParams';
@@ -18,6 +21,17 @@ type RootParamList = CalculatorParamList &
     Home: undefined;
     ChangeRoute: undefined;
     Practice: { title: string; questionIds: string[] };
+    LabelDrillList: undefined;
+    LabelDrill: { labelPanelId: string };
+    LabelViewer: { labelPanelId: string; stem: string };
+    LabelText: { labelPanelId: string };
+    MockSetup: { bank: Bank } | undefined;
+    MockTest: { mockTestId: string };
+    Progress: undefined;
+    QuestionSearch: undefined;
+    CalculationPracticeList: undefined;
+    /** Without `calculatorId`, the calculators are mixed. */
+    CalculationPractice: { calculatorId?: CalculatorId };
     ReferenceCardList: undefined;
     ReferenceCard: { cardId: string };
     Paywall: undefined;

@@ -4,19 +4,35 @@ import { useStore } from 'zustand';
 import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { useStores } from '@/src/contexts/StoresContext';
-import { useLatestAttempts } from '@/src/hooks/revision/useLatestAttempts';
-import { useStudyRoute } from '@/src/hooks/useStudyRoute';
-import { STUDY_ROUTE_DEFINITIONS } from '@/src/models/profile';
+import { useLatestAttempts } from '@/src/hooks/revision/useAttempts';
+import { useRouteBanks } from '@/src/hooks/useStudyRoute';
 
+import { ActivityRows } from './ActivityRows';
+import { TodayCard } from './TodayCard';
 import { TopicSection } from './TopicSection';
+import { RunningMockCard } from '../mockTests/RunningMockCard';
+
+function StorageWarnings(): ReactElement {
+  const stores = useStores();
+  const attempts = useStore(stores.attempts);
+  const mockTests = useStore(stores.mockTests);
+  return (
+    <>
+      <UnreadableDataWarning collection={attempts} subject="saved answers" />
+      <UnreadableDataWarning collection={mockTests} subject="mock tests" />
+    </>
+  );
+}
 
 export function ReviseTab(): ReactElement {
-  const { banks } = STUDY_ROUTE_DEFINITIONS[useStudyRoute()];
-  const attempts = useStore(useStores().attempts);
+  const banks = useRouteBanks();
   const latestAttempts = useLatestAttempts();
   return (
     <ScrollScreen>
-      <UnreadableDataWarning collection={attempts} subject="saved answers" />
+      <StorageWarnings />
+      <RunningMockCard />
+      <TodayCard />
+      <ActivityRows />
       {banks.map((bank) => (
         <TopicSection key={bank} bank={bank} latestAttempts={latestAttempts} />
       ))}

@@ -50,7 +50,7 @@ async function captureScene(
       const path = `screenshots/${viewport.width}x${viewport.height}/${colorScheme}/${scene.name}-${name}.png`;
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path });
+      await page.screenshot({ path, animations: 'disabled' });
       console.log(path);
     }
   });

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/src/contexts/StoresContext';
-import type { StudyRoute } from '@/src/models/profile';
+import type { Bank } from '@/src/models/content';
+import { STUDY_ROUTE_DEFINITIONS, type StudyRoute } from '@/src/models/profile';
 
 /** For screens that are mounted only after onboarding. */
 export function useStudyRoute(): StudyRoute {
@@ -10,4 +11,8 @@ export function useStudyRoute(): StudyRoute {
     throw new Error('useStudyRoute was called before a profile was saved.');
   }
   return route;
+}
+
+export function useRouteBanks(): readonly Bank[] {
+  return STUDY_ROUTE_DEFINITIONS[useStudyRoute()].banks;
 }

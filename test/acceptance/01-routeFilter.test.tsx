@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { getBankTopics } from '@/src/data/questionBank';
 
+import { getTopicRowLabels } from '../questionActions';
 import { renderApp } from '../renderApp';
 import { pressRadio } from '../userActions';
 
@@ -10,17 +9,11 @@ async function choosePa6aOnFreshInstall() {
   await pressRadio(user, /^PA6A,/);
 }
 
-function getTopicLabels(): string[] {
-  return screen
-    .getAllByRole('button', { name: /answered · \d+% correct/ })
-    .map((row) => row.props.accessibilityLabel);
-}
-
 describe('acceptance check 1: route filter', () => {
   it('lists only the PA6A topics', async () => {
     await choosePa6aOnFreshInstall();
 
-    expect(getTopicLabels()).toEqual(
+    expect(getTopicRowLabels()).toEqual(
       getBankTopics('pa6a').map(({ title }) => expect.stringContaining(title)),
     );
   });
@@ -28,7 +21,7 @@ describe('acceptance check 1: route filter', () => {
   it('locks every topic except the first three', async () => {
     await choosePa6aOnFreshInstall();
 
-    const lockStates = getTopicLabels().map((label) => label.endsWith('locked'));
+    const lockStates = getTopicRowLabels().map((label) => label.endsWith('locked'));
     expect(lockStates).toEqual([false, false, false, ...Array(9).fill(true)]);
   });
 });

@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { getToneColors, type Tone } from '@/src/themes/colors';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
+
+import { IconText } from '../layout/IconText';
 
 const TONE_ICONS: Record<Tone, string> = {
   info: 'information-outline',
@@ -32,12 +34,9 @@ export function StatusCard({
   const { accent, container } = getToneColors(useColors(), tone);
   return (
     <View style={[styles.card, { backgroundColor: container, borderLeftColor: accent }]}>
-      <View style={styles.titleRow}>
-        <Icon source={icon} size={sizes.icon} color={accent} />
-        <Text variant="titleMedium" style={[styles.title, { color: accent }]}>
-          {title}
-        </Text>
-      </View>
+      <IconText icon={icon} color={accent}>
+        {title}
+      </IconText>
       {message !== undefined && <Text variant="bodyMedium">{message}</Text>}
       {children}
     </View>
@@ -51,6 +50,4 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     borderLeftWidth: sizes.statusEdge,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
 });

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/src/components/controls/ListRow';
+import { IconText } from '@/src/components/layout/IconText';
+import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
+import { AnswerSummary } from '@/src/components/question/AnswerSummary';
+import { canOpenQuestion } from '@/src/data/questionBank';
+import { useIsPro } from '@/src/hooks/useIsPro';
+import type { MarkedAnswer } from '@/src/models/mockTests/scoring';
+import { useColors } from '@/src/themes/theme';
+
+import { LabelPreview } from '../labels/LabelPreview';
+import { useRootNavigation } from '../navigation/rootStack';
+
+function formatHeading({ questionNumber, chosenIndex, isCorrect, isFlagged }: MarkedAnswer): string {
+  const mark = isCorrect ? 'Correct' : 'Incorrect';
+  return `${questionNumber}. ${chosenIndex === null ? 'Not answered' : mark}${isFlagged ? ' · Flagged' : ''}`;
+}
+
+export function ReviewRow({ markedAnswer }: { markedAnswer: MarkedAnswer }): ReactElement {
+  const colors = useColors();
+  const navigation = useRootNavigation();
+  const isPro = useIsPro();
+  const { question, questionNumber, chosenIndex, isCorrect } = markedAnswer;
+
+  if (!question) {
+    return (
+      <SurfaceCard>
+        <IconText icon="minus-circle-outline" color={colors.onSurfaceVariant}>
+          {questionNumber}. Question withdrawn
+        </IconText>
+      </SurfaceCard>
+    );
+  }
+  if (!canOpenQuestion(question, isPro)) {
+    return (
+      <ListRow
+        title={formatHeading(markedAnswer)}
+        description="This question is in the full version"
+        isLocked
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
+  return (
+    <SurfaceCard>
+      <IconText
+        icon={isCorrect ? 'check-circle' : 'close-circle'}
+        color={isCorrect ? colors.success : colors.error}
+      >
+        {formatHeading(markedAnswer)}
+      </IconText>
+      <AnswerSummary question={question} chosenIndex={chosenIndex} />
+      <LabelPreview question={question} />
+    </SurfaceCard>
+  );
+}
