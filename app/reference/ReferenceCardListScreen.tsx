@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/src/components/controls/ListRow';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { referenceCards } from '@/src/data/referenceCards';
+import { useIsStackedLayout } from '@/src/hooks/useIsStackedLayout';
 import { spacing } from '@/src/themes/spacing';
 
 import type { ScreenProps } from '../navigation/rootStack';
 
 export function ReferenceCardListScreen({ navigation }: ScreenProps<'ReferenceCardList'>): ReactElement {
+  // At large text sizes, the longest titles need the width that the icon takes.
+  const isStacked = useIsStackedLayout();
   return (
     <ScrollScreen>
       <View style={styles.list}>
@@ -17,7 +20,7 @@ export function ReferenceCardListScreen({ navigation }: ScreenProps<'ReferenceCa
             key={card.id}
             title={card.title}
             description={card.summary}
-            icon={card.icon}
+            icon={isStacked ? undefined : card.icon}
             onPress={() => navigation.navigate('ReferenceCard', { cardId: card.id })}
           />
         ))}

@@ -71,7 +71,7 @@ describe('emergency card', () => {
   });
 
   it.each([
-    ['Person', /Suspected poisoning/, 'tel:999'],
+    ['Person', /Poisoned person/, 'tel:999'],
     ['Person', /not sure/, 'tel:111'],
     ['Spill', /England/, 'tel:0800807060'],
     ['Spill', /Scotland/, 'tel:0800807060'],

@@ -19,9 +19,9 @@ export const referenceScenes: Scene[] = [
       await captureScreen('spill');
       await pressButton(page, /^Back$/);
       await pressButton(page, 'Glossary');
-      await page.getByRole('searchbox').fill('dose');
+      await page.getByPlaceholder('Search terms').fill('dose');
       await captureScreen('glossary-search');
-      await page.getByRole('searchbox').fill('tractor');
+      await page.getByPlaceholder('Search terms').fill('helicopter');
       await captureScreen('glossary-empty');
     },
   },

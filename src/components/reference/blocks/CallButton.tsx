@@ -29,7 +29,7 @@ export function CallButton({ phoneNumber, description, isEmergency = false }: Ph
       <View style={styles.content}>
         <Icon source="phone" size={sizes.icon} color={color} />
         <View style={styles.text}>
-          <Text variant={isEmergency ? 'headlineMedium' : 'titleLarge'} style={{ color }}>
+          <Text variant={isEmergency ? 'headlineSmall' : 'titleLarge'} style={{ color }}>
             Call {phoneNumber}
           </Text>
           <Text variant="bodyMedium" style={{ color }}>

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsStackedLayout } from '@/src/hooks/useIsStackedLayout';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
-
-import { useIsStackedLayout } from './useIsStackedLayout';
 
 /** A bordered card of `GroupRow` children. Its background shows between them as dividers. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {

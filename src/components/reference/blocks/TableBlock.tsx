@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useIsStackedLayout } from '@/src/hooks/useIsStackedLayout';
 import { useColors } from '@/src/themes/theme';
 
 import { GroupRow, RowGroup } from './RowGroup';
-import { useIsStackedLayout } from './useIsStackedLayout';
 
 interface TableBlockProps {
   columns: string[];
