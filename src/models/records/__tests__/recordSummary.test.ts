@@ -1,0 +1,13 @@
+import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
+
+import { getMissingDetails } from '../recordSummary';
+
+describe('getMissingDetails', () => {
+  it.each([
+    ['a field but no holding', { holding: undefined }, []],
+    ['no holding or field', { holding: undefined, field: undefined }, ['site']],
+    ['no crop', { crop: undefined }, ['crop']],
+  ])('handles a record with %s', (_, overrides, expected) => {
+    expect(getMissingDetails(buildApplicationRecord(overrides))).toEqual(expected);
+  });
+});
