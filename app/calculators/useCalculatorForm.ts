@@ -25,18 +25,22 @@ export function useCalculatorForm(calculatorId: CalculatorId): CalculatorForm {
     resolver: zodResolver(CALCULATOR_SCHEMAS[calculatorId]),
     defaultValues: getInputs(calculatorId),
   });
-  const { subscribe, handleSubmit } = form;
+  const { subscribe, trigger, handleSubmit } = form;
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => {
+        callback: ({ values, errors = {} }) => {
           updateInputs(calculatorId, values);
           setOutput(null);
+          // react-hook-form revalidates only the edited field, but a dose's error also depends on the volume.
+          if (Object.keys(errors).length > 0) {
+            void trigger();
+          }
         },
       }),
-    [subscribe, updateInputs, calculatorId],
+    [subscribe, trigger, updateInputs, calculatorId],
   );
 
   const submitInputs = handleSubmit((newOutput) => {

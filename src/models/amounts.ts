@@ -25,13 +25,17 @@ export function getBaseUnit<Unit extends AmountUnit>(
   return UNIT_DEFINITIONS[unit].baseUnit;
 }
 
+export function getUnitsPerBaseUnit(unit: AmountUnit): number {
+  return UNIT_DEFINITIONS[unit].unitsPerBaseUnit;
+}
+
 /** Converts `value` from `unit` in decimal arithmetic, so that a round trip returns the typed number. */
 export function convertToBaseUnit(value: number, unit: AmountUnit): number {
-  return new Big(value).div(UNIT_DEFINITIONS[unit].unitsPerBaseUnit).toNumber();
+  return new Big(value).div(getUnitsPerBaseUnit(unit)).toNumber();
 }
 
 export function convertFromBaseUnit(baseValue: number, unit: AmountUnit): number {
-  return new Big(baseValue).times(UNIT_DEFINITIONS[unit].unitsPerBaseUnit).toNumber();
+  return new Big(baseValue).times(getUnitsPerBaseUnit(unit)).toNumber();
 }
 
 /** Converts an amount below 1 L, 1 kg or 1 ha to mL, g or m², without rounding. */

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { Divider } from 'react-native-paper';
 
 import { CALCULATOR_FIELDS, getProductLabels } from '@/src/forms/calculators/calculatorFields';
 import {
@@ -13,7 +14,6 @@ import { ActionButton } from '../controls/ActionButton';
 import { QuantityField } from '../form/QuantityField';
 import { TextField } from '../form/TextField';
 import { SecondaryText } from '../layout/SecondaryText';
-import { SurfaceCard } from '../layout/SurfaceCard';
 
 export function TankMixFields(): ReactElement {
   const { fields, append, remove } = useFieldArray<CalculatorFormValues>({ name: 'products' });
@@ -23,7 +23,8 @@ export function TankMixFields(): ReactElement {
       {fields.map(({ id }, index) => {
         const labels = getProductLabels(index);
         return (
-          <SurfaceCard key={id}>
+          <Fragment key={id}>
+            <Divider bold />
             <TextField name={`products.${index}.name`} label={labels.name} autoCapitalize="words" />
             <QuantityField {...CALCULATOR_FIELDS.dose} name={`products.${index}.dose`} label={labels.dose} />
             {fields.length > 1 && (
@@ -34,7 +35,7 @@ export function TankMixFields(): ReactElement {
                 onPress={() => remove(index)}
               />
             )}
-          </SurfaceCard>
+          </Fragment>
         );
       })}
       {fields.length < MAX_PRODUCT_COUNT ? (

@@ -45,7 +45,7 @@ export const CALCULATOR_FIELDS = {
     hint: 'The 10 L of “60 mL in 10 L”',
     range: SPRAY_VOLUME_RANGE,
   },
-  fillL: { label: 'Tank fill', hint: 'How much spray you will mix in one tank', range: SPRAY_VOLUME_RANGE },
+  fillL: { label: 'Tank fill', hint: 'Litres of spray in one tank', range: SPRAY_VOLUME_RANGE },
   volumeLHa: { label: 'Application volume', hint: 'From your calibration', range: APPLICATION_VOLUME_RANGE },
   area: { label: 'Area', range: AREA_RANGE },
   jobArea: { label: 'Area (optional)', hint: 'To plan the tanks for the whole job', range: AREA_RANGE },

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
-import { type AmountUnit, convertFromBaseUnit, convertToDisplayUnit, getBaseUnit } from '../amounts';
+import { type AmountUnit, convertToDisplayUnit, getBaseUnit, getUnitsPerBaseUnit } from '../amounts';
 import type { Calculation, CalculationResult, WorkingStep } from './calculation';
 
-// A separate constructor, because at the default of 20 decimal places the product in a minute part tank is 0.
+// A separate constructor, because at the default of 20 decimal places the product in a tiny part tank is 0.
 const Decimal = Big();
 Decimal.DP = 50;
 
@@ -62,15 +62,16 @@ export class Working {
     }
     const expression: Expression =
       unit === getBaseUnit(unit)
-        ? [amount, '÷', createConstant(convertFromBaseUnit(1, amount.unit))]
-        : [amount, '×', createConstant(convertFromBaseUnit(1, unit))];
+        ? [amount, '÷', createConstant(getUnitsPerBaseUnit(amount.unit))]
+        : [amount, '×', createConstant(getUnitsPerBaseUnit(unit))];
     return this.addStep(`${label} in ${unit}`, expression, unit);
   }
 
   /** Returns `amount` as a result in its base unit, and adds the conversion to its display unit. */
   reportAmount(label: string, amount: Term<AmountUnit>): CalculationResult {
     const unit = getBaseUnit(amount.unit);
-    const value = amount.value.div(convertFromBaseUnit(1, amount.unit)).toNumber();
+    // The reciprocal of a power of ten is an exact decimal, and multiplying avoids a 50-digit long division.
+    const value = amount.value.times(1 / getUnitsPerBaseUnit(amount.unit)).toNumber();
     this.convertAmount(label, amount, convertToDisplayUnit(value, unit).unit);
     return { label, value, unit };
   }
