@@ -6,8 +6,7 @@ import type { z } from 'zod';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
-import { ErrorSummary } from '@/src/components/form/ErrorSummary';
-import { FormScreen } from '@/src/components/layout/FormScreen';
+import { LongFormScreen } from '@/src/components/form/LongFormScreen';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { useShowMessage } from '@/src/hooks/useShowMessage';
 import { EntryLimitError } from '@/src/stores/logs/logStore';
@@ -33,7 +32,11 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
 }: EditorFormProps<Input, Output>): ReactElement {
   const navigation = useRootNavigation();
   const showMessage = useShowMessage();
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    shouldFocusError: false,
+  });
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -62,21 +65,19 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
 
   return (
     <FormProvider {...form}>
-      <FormScreen
+      <LongFormScreen
+        fieldLabels={fieldLabels}
         footer={
-          <>
-            <ErrorSummary fieldLabels={fieldLabels} />
-            <ActionButton
-              label="Save"
-              icon="content-save-outline"
-              isLoading={submission.isPending}
-              onPress={submission.runAction}
-            />
-          </>
+          <ActionButton
+            label="Save"
+            icon="content-save-outline"
+            isLoading={submission.isPending}
+            onPress={submission.runAction}
+          />
         }
       >
         {children}
-      </FormScreen>
+      </LongFormScreen>
       {blockedAction && (
         <ConfirmDialog
           title="Discard your changes?"

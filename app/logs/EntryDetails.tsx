@@ -6,6 +6,7 @@ import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { useLogEntry } from '@/src/hooks/logs/useLogEntry';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
+import { useShowMessage } from '@/src/hooks/useShowMessage';
 import type { LogEntry } from '@/src/models/logEntry';
 import type { LogStore } from '@/src/stores/logs/logStore';
 
@@ -26,11 +27,13 @@ export function EntryDetails<Entry extends LogEntry>({
   onEdit,
 }: EntryDetailsProps<Entry>): ReactElement | null {
   const navigation = useRootNavigation();
+  const showMessage = useShowMessage();
   const entry = useLogEntry(store, entryId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const deletion = useAsyncAction(async () => {
     setIsConfirmingDelete(false);
     await store.getState().deleteItem(entryId);
+    showMessage('Entry deleted');
   }, 'Could not delete the entry. Try again.');
 
   useEffect(() => {

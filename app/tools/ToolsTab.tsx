@@ -71,7 +71,7 @@ function ReferenceSection(): ReactElement {
     <Section title="Reference and CPD">
       <ListRow
         title="Reference cards"
-        description="Pictograms, spills and more"
+        description="Spills, buffers, PPE and more"
         icon="cards-outline"
         isLocked={referenceGate.isLocked}
         onPress={() => referenceGate.openIfUnlocked(() => navigation.navigate('ReferenceCardList'))}

@@ -1,4 +1,3 @@
-
 import { getChecklist } from '@/src/data/checklists';
 import { toCalendarDate } from '@/src/models/dates';
 import type { LogEntry } from '@/src/models/logEntry';

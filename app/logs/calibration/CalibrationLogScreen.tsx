@@ -22,7 +22,7 @@ export function CalibrationLogScreen({ navigation }: ScreenProps<'CalibrationLog
       renderEntry={(entry) => (
         <ListRow
           title={`${entry.sprayerName}, ${entry.nozzle}`}
-          description={`${formatDate(entry.date)} · ${formatOutput(entry)} at ${entry.pressureBar} bar`}
+          description={`${formatDate(entry.date)} · ${formatOutput(entry)} at ${entry.pressureBar}\u00a0bar`}
           onPress={() => navigation.navigate('CalibrationEntry', { entryId: entry.id })}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { CALCULATOR_FIELDS } from '@/src/forms/calculators/calculatorFields';
 import {
   CALIBRATION_LABELS,
   outputMeasurementSchema,
@@ -30,10 +31,15 @@ export function CalibrationFields(): ReactElement {
         <NumberField
           name="collectedMl"
           label={CALIBRATION_LABELS.collectedMl}
-          hint="Spray clean water into a jug at your working pressure."
+          hint="Clean water, at working pressure"
           unit={COLLECTED_VOLUME_RANGE.unit}
         />
-        <NumberField name="timeSec" label={CALIBRATION_LABELS.timeSec} unit={DURATION_RANGE.unit} />
+        <NumberField
+          name="timeSec"
+          label={CALIBRATION_LABELS.timeSec}
+          hint={CALCULATOR_FIELDS.timeSec.hint}
+          unit={DURATION_RANGE.unit}
+        />
         <OutputPreview />
       </Section>
       <Section title="Optional" gap="lg">
