@@ -1,3 +1,34 @@
-import type { Scene } from '../scene';
+import { buildApplicationRecord, buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
 
-export const exportScenes: Scene[] = [];
+import { openTool, pressButton, pressRadio, type Scene } from '../scene';
+
+export const exportScenes: Scene[] = [
+  {
+    name: 'export-full',
+    user: { isPro: true, applicationRecords: buildApplicationRecords(120) },
+    async runSteps(page, captureScreen) {
+      await openTool(page, 'Application records');
+      await pressButton(page, /^Export$/);
+      await captureScreen('period');
+      await pressButton(page, /^Holding/);
+      await captureScreen('holdings');
+      await pressButton(page, /^Tŷ Gwyn Farm/);
+      await pressRadio(page, 'This month');
+      await captureScreen('one-holding');
+    },
+  },
+  {
+    name: 'export-free',
+    user: { applicationRecords: [buildApplicationRecord({ date: '2027-05-20' })] },
+    async runSteps(page, captureScreen) {
+      await openTool(page, 'Application records');
+      await pressButton(page, /^Export$/);
+      await pressRadio(page, 'This month');
+      await captureScreen('empty-period');
+      await pressButton(page, 'Back');
+      await pressButton(page, /^Mill Lane/);
+      await pressButton(page, 'Export this record');
+      await captureScreen('one-record');
+    },
+  },
+];
