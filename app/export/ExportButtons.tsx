@@ -36,7 +36,8 @@ export function ExportButtons({ selection, mayBeIncomplete = false }: ExportButt
   return (
     <ButtonRow>
       <ActionButton
-        label="Export CSV"
+        label="CSV"
+        accessibilityLabel="Export CSV"
         icon={isCsvLocked ? 'lock-outline' : 'table'}
         variant="secondary"
         isDisabled={isCsvLocked || recordCount === 0 || pendingFormat === 'pdf'}

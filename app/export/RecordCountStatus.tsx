@@ -12,7 +12,7 @@ function formatStatus(recordCount: number): string {
   }
   return canPrintRecordCount(recordCount)
     ? `${formatCount(recordCount, 'record')} to export`
-    : `${recordCount} records. A PDF holds ${MAX_PDF_RECORD_COUNT}, so choose a shorter period.`;
+    : `Over ${MAX_PDF_RECORD_COUNT} records. For a PDF, choose a shorter period.`;
 }
 
 export function RecordCountStatus({ recordCount }: { recordCount: number }): ReactElement {

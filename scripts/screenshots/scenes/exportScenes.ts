@@ -15,6 +15,10 @@ export const exportScenes: Scene[] = [
       await pressButton(page, /^Tŷ Gwyn Farm/);
       await pressRadio(page, 'This month');
       await captureScreen('one-holding');
+      await pressButton(page, /^End date/);
+      await page.locator('input[type=date]').fill('2027-05-01');
+      await pressButton(page, 'Done');
+      await captureScreen('reversed-range');
     },
   },
   {

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { getTotalHours } from './duration';
+import { getTotalHours } from './totalHours';
 import { formatDecimal } from '../amounts';
 import { type ApplicationRecord, type AppliedProduct, compareRecords } from '../records/applicationRecord';
 
@@ -41,7 +41,7 @@ const CSV_COLUMNS: [header: string, getValue: (row: ProductRow) => CsvValue][] =
   ['Area treated (ha)', ({ record }) => record.areaHa],
   ['Start time', ({ record }) => record.startTime],
   ['Finish time', ({ record }) => record.endTime],
-  ['Total hours', ({ record }) => getTotalHours(record)],
+  ['Total hours', ({ record }) => getTotalHours(record.startTime, record.endTime)],
   ['Weather', ({ record }) => record.weather],
   ['Wind speed (km/h)', ({ record }) => record.windSpeedKmh],
   ['Wind from', ({ record }) => record.windDirection],

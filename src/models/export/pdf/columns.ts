@@ -1,7 +1,7 @@
 import { type BaseUnit, convertToDisplayUnit, formatDecimal } from '../../amounts';
 import { formatDate } from '../../dates';
 import { type ApplicationRecord, type AppliedProduct, formatSite } from '../../records/applicationRecord';
-import { formatTotalHours } from '../duration';
+import { formatJobDuration } from '../../records/recordSummary';
 
 /** The most digits that fit on one line of an amount column. A wrapped number reads as two numbers. */
 const MAX_SIGNIFICANT_DIGITS = 7;
@@ -78,7 +78,11 @@ export const PDF_COLUMNS: PdfColumn[] = [
   },
   { header: 'Start time', width: 25.5, getRecordText: (record) => [record.startTime] },
   { header: 'Finish time', width: 25.5, getRecordText: (record) => [record.endTime] },
-  { header: 'Total hours', width: 30, getRecordText: (record) => [formatTotalHours(record)] },
+  {
+    header: 'Total hours',
+    width: 30,
+    getRecordText: (record) => [formatJobDuration(record.startTime, record.endTime)],
+  },
   {
     header: 'Weather conditions',
     width: 57,
