@@ -11,6 +11,8 @@ import { createNavigationTheme } from '@/src/themes/theme';
 
 import { HomeTabs } from './HomeTabs';
 import { RootStack } from './rootStack';
+import { BackupScreen } from '../backup/BackupScreen';
+import { RestoreScreen } from '../backup/RestoreScreen';
 import { calculatorScreens } from '../calculators/calculatorScreens';
 import { exportScreens } from '../export/exportScreens';
 import { logScreens } from '../logs/logScreens';
@@ -49,6 +51,7 @@ export function RootNavigator(): ReactElement {
               component={ChangeRouteScreen}
               options={{ title: 'Change route' }}
             />
+            <RootStack.Screen name="Backup" component={BackupScreen} options={{ title: 'Back up' }} />
             {reviseScreens}
             {calculatorScreens}
             {recordScreens}
@@ -60,6 +63,13 @@ export function RootNavigator(): ReactElement {
         ) : (
           <RootStack.Screen name="Welcome" component={WelcomeScreen} options={{ title: 'Field Ticket' }} />
         )}
+        {/* The key changes when onboarding ends, which closes this screen along with Welcome. */}
+        <RootStack.Screen
+          name="Restore"
+          navigationKey={hasProfile ? 'settings' : 'onboarding'}
+          component={RestoreScreen}
+          options={{ title: 'Restore from a backup' }}
+        />
       </RootStack.Navigator>
     </NavigationContainer>
   );

@@ -34,6 +34,8 @@ type RootParamList = CalculatorParamList &
     CalculationPractice: { calculatorId?: CalculatorId };
     ReferenceCardList: undefined;
     ReferenceCard: { cardId: string };
+    Backup: undefined;
+    Restore: undefined;
     Paywall: undefined;
     Terms: undefined;
     Privacy: undefined;

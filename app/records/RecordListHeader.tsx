@@ -9,6 +9,7 @@ import { useIsPro } from '@/src/hooks/useIsPro';
 import { FREE_ENTRY_LIMITS } from '@/src/models/access';
 import { formatCount } from '@/src/utils/formatCount';
 
+import { BackupReminder } from '../backup/BackupReminder';
 import { DraftOffer } from './DraftOffer';
 import { useRootNavigation } from '../navigation/rootStack';
 
@@ -40,6 +41,7 @@ export function RecordListHeader({ query, matchCount, onChangeQuery }: RecordLis
     <>
       <UnreadableDataWarning collection={recordState} subject="records" />
       <DraftOffer onResume={() => navigation.navigate('RecordEditor', { kind: 'draft' })} />
+      <BackupReminder />
       {recordCount > 0 && (
         <>
           <SearchField label="Search records" query={query} onChangeQuery={onChangeQuery} />

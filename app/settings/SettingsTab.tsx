@@ -11,6 +11,7 @@ import { formatDate } from '@/src/models/dates';
 import { FICTIONAL_PRODUCTS_NOTICE } from '@/src/models/notices';
 import { STUDY_ROUTE_DEFINITIONS } from '@/src/models/profile';
 
+import { BackupSection } from '../backup/BackupSection';
 import { useRootNavigation } from '../navigation/rootStack';
 import { SubscriptionSection } from '../subscription/SubscriptionSection';
 
@@ -27,6 +28,7 @@ export function SettingsTab(): ReactElement {
           onPress={() => navigation.navigate('ChangeRoute')}
         />
       </Section>
+      <BackupSection />
       <SubscriptionSection />
       <Section title="About">
         <Disclaimer />

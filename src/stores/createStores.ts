@@ -1,3 +1,4 @@
+import { instantSchema } from '@/src/models/dates';
 import { type Profile, profileSchema } from '@/src/models/profile';
 import { type TestDates, testDatesSchema } from '@/src/models/revision/dailyTarget';
 import type { Services } from '@/src/services/services';
@@ -19,6 +20,7 @@ export interface Stores extends RecordStores, FieldLogStores {
   attempts: AttemptStore;
   mockTests: MockTestStore;
   testDates: ValueStore<TestDates>;
+  lastBackupAt: ValueStore<string>;
   calculatorInputs: CalculatorInputStore;
   messages: MessageStore;
 }
@@ -42,6 +44,7 @@ export function createStores({
     attempts,
     mockTests: createMockTestStore(dependencies, attempts),
     testDates: createValueStore(storage, 'testDates', testDatesSchema),
+    lastBackupAt: createValueStore(storage, 'lastBackupAt', instantSchema),
     calculatorInputs: createCalculatorInputStore(),
     messages: createMessageStore(),
     ...createRecordStores(dependencies),

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@/src/services/storage';
 
 import type { Stores } from './createStores';
-import { prepareStorageFormat } from './storage/formatVersion';
+import { prepareStorageFormat } from './storage/prepareStorageFormat';
 
 export type LaunchResult = 'ready' | 'newerFormat' | 'failed';
 

@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { backupScenes } from './backupScenes';
 import { calculatorScenes } from './calculatorScenes';
 import { exportScenes } from './exportScenes';
 import { logScenes } from './logScenes';
@@ -15,4 +16,5 @@ export const allScenes: Scene[] = [
   ...exportScenes,
   ...logScenes,
   ...referenceScenes,
+  ...backupScenes,
 ];

@@ -24,24 +24,24 @@ const commonFieldsSchema = z.object({
   updatedAt: instantSchema,
 });
 
-const runningSchema = commonFieldsSchema.extend({ state: z.literal('running') });
+const runningMockTestSchema = commonFieldsSchema.extend({ state: z.literal('running') });
 
-const finishedSchema = commonFieldsSchema.extend({
+export const finishedMockTestSchema = commonFieldsSchema.extend({
   state: z.enum(['submitted', 'expired']),
   score: z.int().nonnegative(),
   passed: z.boolean(),
 });
 
 export const mockTestSchema = z
-  .discriminatedUnion('state', [runningSchema, finishedSchema])
+  .discriminatedUnion('state', [runningMockTestSchema, finishedMockTestSchema])
   .refine(
     ({ questionIds, answers, flagged }) =>
       answers.length === questionIds.length && flagged.length === questionIds.length,
     'answers and flagged must have the same length as questionIds',
   );
 
-export type RunningMockTest = z.infer<typeof runningSchema>;
-export type FinishedMockTest = z.infer<typeof finishedSchema>;
+export type RunningMockTest = z.infer<typeof runningMockTestSchema>;
+export type FinishedMockTest = z.infer<typeof finishedMockTestSchema>;
 export type MockTest = RunningMockTest | FinishedMockTest;
 
 export type MockTestChange = { questionIndex: number } & ({ chosenIndex: number } | { isFlagged: boolean });

@@ -27,6 +27,7 @@ const SYMBOL_NAMES: Record<string, string> = {
   '−': 'minus',
   '+': 'plus',
   '=': 'equals',
+  '≈': 'is about',
   '%': 'per cent',
   '°C': 'degrees Celsius',
   '°': 'degrees',
@@ -41,7 +42,7 @@ const QUANTITY_PATTERN = new RegExp(`${NUMBER}\\s${UNIT}(?:/${UNIT})?${UNIT_END}
 const RATE_PATTERN = new RegExp(`\\b${UNIT}/${UNIT}${UNIT_END}`, 'g');
 // One-letter units are omitted: without a number, "s" and "m" are usually not units.
 const STANDALONE_UNIT_PATTERN = new RegExp(`\\b(m²|mL|kg|ha)${UNIT_END}`, 'g');
-const SYMBOL_PATTERN = / ?(°C|\bmph\b|[×÷−+=%°])/g;
+const SYMBOL_PATTERN = / ?(°C|\bmph\b|[×÷−+=≈%°])/g;
 
 function formatUnitName(unit: string, perUnit: string | undefined, isPlural: boolean): string {
   return `${UNIT_NAMES[unit]}${isPlural ? 's' : ''}${perUnit ? ` per ${UNIT_NAMES[perUnit]}` : ''}`;

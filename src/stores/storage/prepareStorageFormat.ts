@@ -1,7 +1,5 @@
+import { FORMAT_VERSION } from '@/src/models/formatVersion';
 import type { KeyValueStorage } from '@/src/services/storage';
-
-/** The version of both the storage layout and the backup file. See docs/data.md before changing it. */
-export const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 

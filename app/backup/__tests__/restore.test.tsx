@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBackupText } from '@/dev/sampleData/backup';
+import { buildFullUser } from '@/dev/sampleData/fullUser';
+import { advanceTimers, renderApp } from '@/test/renderApp';
+import { openTab, pressButton } from '@/test/userActions';
+
+async function openRestoreFromWelcome() {
+  const app = await renderApp({ route: null });
+  await pressButton(app.user, 'Restore from a backup');
+  return app;
+}
+
+async function openRestoreFromSettings(options) {
+  const app = await renderApp(options);
+  await openTab(app.user, 'Settings');
+  await pressButton(app.user, 'Restore from a backup');
+  return app;
+}
+
+async function chooseValidBackup({ user, services }) {
+  services.fileSystem.setTextToPick(await buildBackupText(buildFullUser()));
+  await pressButton(user, 'Choose backup file');
+}
+
+async function confirmRestore({ user }) {
+  await pressButton(user, 'Restore');
+  await advanceTimers(100);
+}
+
+describe('restore', () => {
+  it('shows what it will add before it writes anything', async () => {
+    const app = await openRestoreFromWelcome();
+
+    await chooseValidBackup(app);
+
+    expect(screen.getByText('Add 7 application records')).toBeOnTheScreen();
+    expect(app.services.storage.writtenKeys).toEqual(['formatVersion']);
+  });
+
+  it('opens Revise on the restored route at first launch', async () => {
+    const app = await openRestoreFromWelcome();
+    await chooseValidBackup(app);
+
+    await confirmRestore(app);
+
+    expect(screen.getByRole('header', { name: 'PA6A topics' })).toBeOnTheScreen();
+  });
+
+  it('returns to Settings with a confirmation', async () => {
+    const app = await openRestoreFromSettings();
+    await chooseValidBackup(app);
+
+    await confirmRestore(app);
+
+    expect(screen.getByRole('header', { name: 'Settings' })).toBeOnTheScreen();
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
+  });
+
+  it('says when the phone already has everything', async () => {
+    await chooseValidBackup(await openRestoreFromSettings(buildFullUser()));
+
+    expect(screen.getByText('Everything in it is already on this phone.')).toBeOnTheScreen();
+  });
+
+  it('offers Restore again after a failed write', async () => {
+    const app = await openRestoreFromWelcome();
+    await chooseValidBackup(app);
+    app.services.storage.injectFailure('write', 'attempts');
+
+    await confirmRestore(app);
+
+    expect(screen.getByText(/^The restore did not finish/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Restore' })).toBeEnabled();
+  });
+
+  it('names the cause when the file is not a backup', async () => {
+    const { user, services } = await openRestoreFromWelcome();
+    services.fileSystem.setTextToPick('{"name":"other-app"}');
+
+    await pressButton(user, 'Choose backup file');
+
+    expect(screen.getByText(/not a Field Ticket backup/)).toBeOnTheScreen();
+  });
+
+  it('rejects a file over 128 MB without reading it', async () => {
+    const { user, services } = await openRestoreFromWelcome();
+    const readText = jest.fn();
+    services.fileSystem.fileToPick = { sizeBytes: 128 * 1024 * 1024 + 1, readText };
+
+    await pressButton(user, 'Choose backup file');
+
+    expect(screen.getByText(/over 128 MB/)).toBeOnTheScreen();
+    expect(readText).not.toHaveBeenCalled();
+  });
+});
