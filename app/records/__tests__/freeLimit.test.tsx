@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
-import type { TestServices } from '@/test/createTestServices';
 import {
   editRecord,
   fillRequiredFields,
@@ -14,15 +13,10 @@ import { enterText, pressButton, pressRow } from '@/test/userActions';
 
 const HOLDING = 'Riverside Business Park';
 
-function expireSubscription({ billing, clock }: TestServices) {
-  jest.spyOn(billing, 'getEntitlement').mockResolvedValue({ status: 'unknown' });
-  clock.advanceTime({ years: 2 });
-}
-
 async function typeSixthRecordThenLapse() {
   const app = await openNewRecord({ isPro: true, applicationRecords: buildApplicationRecords(5) });
   await fillRequiredFields(app.user);
-  expireSubscription(app.services);
+  app.services.clock.advanceTime({ years: 2 });
   return app;
 }
 

@@ -59,6 +59,14 @@ describe('record list', () => {
     expect(screen.getByText('No matching records')).toBeOnTheScreen();
   });
 
+  it('opens the export of a date range', async () => {
+    const { user } = await openRecordList();
+
+    await pressButton(user, 'Export');
+
+    expect(screen.getByRole('header', { name: 'Export records' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['list', 'Could not open your records'],
     ['read', 'Some records could not be read'],
@@ -81,14 +89,22 @@ describe('record details', () => {
     await openSampleRecord();
 
     for (const label of [
-      'Area treated: 350 m²',
-      'Dose: 5 L/ha',
-      'Total used: 175 mL',
-      'Total hours: 45 min',
-      'Wind speed: 0 km/h',
+      'Area treated, 350 m²',
+      'Dose, 5 L/ha',
+      'Total used, 175 mL',
+      'Total hours, 45 min',
+      'Wind speed, 0 km/h',
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
+  });
+
+  it('opens the export of one record', async () => {
+    const { user } = await openSampleRecord();
+
+    await pressButton(user, 'Export this record');
+
+    expect(screen.getByRole('header', { name: 'Export record' })).toBeOnTheScreen();
   });
 
   it('deletes the record after confirmation', async () => {
@@ -118,6 +134,6 @@ describe('record details', () => {
     await pressButton(user, 'Delete');
 
     expect(screen.getByText('Could not delete the record. Try again.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Area treated: 350 m²')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Area treated, 350 m²')).toBeOnTheScreen();
   });
 });

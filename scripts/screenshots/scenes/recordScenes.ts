@@ -18,6 +18,7 @@ export const recordScenes: Scene[] = [
       await enterText(page, 'Product', 'Sample Total 360');
       await enterText(page, 'Dose', '5');
       await enterText(page, 'Total used', '200');
+      await scrollDown(page, SCROLL_STEP_PX / 2);
       await captureScreen('typed-total');
       await pressButton(page, /^Back$/);
       await captureScreen('draft');
@@ -43,9 +44,9 @@ export const recordScenes: Scene[] = [
       await pressButton(page, /^Repeat job$/);
       await pressButton(page, 'Start time: now');
       await pressButton(page, 'End time: now');
-      for (let pageNumber = 1; pageNumber <= 5; pageNumber += 1) {
-        await scrollDown(page, SCROLL_STEP_PX);
+      for (let pageNumber = 1; pageNumber <= 6; pageNumber += 1) {
         await captureScreen(`editor-${pageNumber}`);
+        await scrollDown(page, SCROLL_STEP_PX);
       }
       await pressButton(page, 'Save record');
       await captureScreen('time-error');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getProductLabels, RECORD_LABELS } from '@/src/forms/records/recordLabels';
@@ -12,11 +11,9 @@ import {
 } from '@/src/models/records/applicationRecord';
 import { formatAmountText, getAreaText, getDoseText, getTotalText } from '@/src/models/records/recordAmounts';
 import { formatJobDuration, getMissingDetails } from '@/src/models/records/recordSummary';
-import { spacing } from '@/src/themes/spacing';
 
 import { StatusCard } from '../feedback/StatusCard';
-import { SecondaryText } from '../layout/SecondaryText';
-import { SurfaceCard } from '../layout/SurfaceCard';
+import { ValueList } from '../logs/ValueList';
 
 const PRODUCT_LABELS = getProductLabels(0);
 
@@ -24,35 +21,18 @@ function formatRate(value: number | undefined, unit: string): string | undefined
   return value === undefined ? undefined : `${formatDecimal(value)} ${unit}`;
 }
 
-/** Renders nothing if `value` is absent. A value that does not fit beside `label` wraps under it. */
-function DetailRow({ label, value }: { label: string; value?: string }): ReactElement | null {
-  if (value === undefined) {
-    return null;
-  }
-  return (
-    <View accessible aria-label={`${label}: ${value}`} style={styles.row}>
-      <SecondaryText>{label}</SecondaryText>
-      <Text variant="bodyMedium" style={styles.value}>
-        {value}
-      </Text>
-    </View>
-  );
-}
-
 function ProductDetails({ product }: { product: AppliedProduct }): ReactElement {
   const { totalProduct, doseUnit, typedTotalUnit } = product;
+  const total = totalProduct === undefined ? undefined : getTotalText(totalProduct, doseUnit, typedTotalUnit);
   return (
-    <SurfaceCard>
-      <Text variant="titleMedium">{product.product}</Text>
-      <DetailRow label={PRODUCT_LABELS.authorisationNo} value={product.authorisationNo} />
-      <DetailRow label={PRODUCT_LABELS.dose} value={`${formatAmountText(getDoseText(product))}/ha`} />
-      {totalProduct !== undefined && (
-        <DetailRow
-          label={PRODUCT_LABELS.total}
-          value={formatAmountText(getTotalText(totalProduct, doseUnit, typedTotalUnit))}
-        />
-      )}
-    </SurfaceCard>
+    <ValueList
+      rows={[
+        { label: PRODUCT_LABELS.product, value: product.product },
+        { label: PRODUCT_LABELS.authorisationNo, value: product.authorisationNo },
+        { label: PRODUCT_LABELS.dose, value: `${formatAmountText(getDoseText(product))}/ha` },
+        { label: PRODUCT_LABELS.total, value: total && formatAmountText(total) },
+      ]}
+    />
   );
 }
 
@@ -71,34 +51,33 @@ export function RecordDetails({ record }: { record: ApplicationRecord }): ReactE
           message={`Edit this record to add the ${missingDetails.join(' and ')}.`}
         />
       )}
-      <SurfaceCard>
-        <DetailRow label={RECORD_LABELS.date} value={formatDate(record.date)} />
-        <DetailRow label={RECORD_LABELS.startTime} value={record.startTime} />
-        <DetailRow label={RECORD_LABELS.endTime} value={record.endTime} />
-        <DetailRow label="Total hours" value={formatJobDuration(record.startTime, record.endTime)} />
-        <DetailRow label={RECORD_LABELS.crop} value={record.crop} />
-        <DetailRow label={RECORD_LABELS.reason} value={record.reason} />
-        <DetailRow label={RECORD_LABELS.area} value={formatAmountText(getAreaText(record))} />
-      </SurfaceCard>
+      <ValueList
+        rows={[
+          { label: RECORD_LABELS.date, value: formatDate(record.date) },
+          { label: RECORD_LABELS.startTime, value: record.startTime },
+          { label: RECORD_LABELS.endTime, value: record.endTime },
+          { label: 'Total hours', value: formatJobDuration(record.startTime, record.endTime) },
+          { label: RECORD_LABELS.crop, value: record.crop },
+          { label: RECORD_LABELS.reason, value: record.reason },
+          { label: RECORD_LABELS.area, value: formatAmountText(getAreaText(record)) },
+        ]}
+      />
       {record.products.map((product, index) => (
         <ProductDetails key={index} product={product} />
       ))}
-      <SurfaceCard>
-        <DetailRow label={RECORD_LABELS.waterVolLHa} value={formatRate(record.waterVolLHa, 'L/ha')} />
-        <DetailRow label={RECORD_LABELS.operator} value={record.operator} />
-        <DetailRow label={RECORD_LABELS.equipment} value={record.equipment} />
-        <DetailRow label={RECORD_LABELS.buffer} value={record.buffer} />
-        <DetailRow label={RECORD_LABELS.weather} value={record.weather} />
-        <DetailRow label={RECORD_LABELS.windSpeedKmh} value={formatRate(record.windSpeedKmh, 'km/h')} />
-        <DetailRow label={RECORD_LABELS.windDirection} value={record.windDirection} />
-        <DetailRow label={RECORD_LABELS.jobReference} value={record.jobReference} />
-        <DetailRow label={RECORD_LABELS.notes} value={record.notes} />
-      </SurfaceCard>
+      <ValueList
+        rows={[
+          { label: RECORD_LABELS.waterVolLHa, value: formatRate(record.waterVolLHa, 'L/ha') },
+          { label: RECORD_LABELS.operator, value: record.operator },
+          { label: RECORD_LABELS.equipment, value: record.equipment },
+          { label: RECORD_LABELS.buffer, value: record.buffer },
+          { label: RECORD_LABELS.weather, value: record.weather },
+          { label: RECORD_LABELS.windSpeedKmh, value: formatRate(record.windSpeedKmh, 'km/h') },
+          { label: RECORD_LABELS.windDirection, value: record.windDirection },
+          { label: RECORD_LABELS.jobReference, value: record.jobReference },
+          { label: RECORD_LABELS.notes, value: record.notes },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
-  value: { flexShrink: 1 },
-});

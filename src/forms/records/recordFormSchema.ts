@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { convertToBaseUnit, getBaseUnit } from '@/src/models/amounts';
+import { type AmountUnit, convertToBaseUnit, getBaseUnit } from '@/src/models/amounts';
 import { type LogEntryInput, MAX_NOTES_LENGTH } from '@/src/models/logEntry';
 import {
   type ApplicationRecord,
@@ -17,6 +17,9 @@ import {
   createOptionalNumberRule,
   createOptionalUnconvertedQuantityRule,
   createUnconvertedQuantityRule,
+  type Quantity,
+  type QuantityRange,
+  type QuantityText,
 } from '../numberRules';
 import { APPLICATION_VOLUME_RANGE, DOSE_RANGE } from '../ranges';
 import { createOptionalTextRule, createPastDateRule, createTextRule } from '../textRules';
@@ -27,6 +30,16 @@ const END_TIME_MESSAGE = 'End time must be after start time. Record a job that p
 
 const optionalTextRule = createOptionalTextRule();
 
+function createRequiredQuantityRule<Unit extends AmountUnit>(
+  requiredMessage: string,
+  range: QuantityRange<Unit>,
+): z.ZodType<Quantity<Unit>, QuantityText<Unit>> {
+  return z
+    .custom<QuantityText<Unit>>()
+    .refine(({ text }) => text.trim() !== '', requiredMessage)
+    .pipe(createUnconvertedQuantityRule(range));
+}
+
 const productRule = z
   .custom<ProductValues>()
   .transform((values) => ({ ...values, total: getTypedTotal(values) }))
@@ -34,7 +47,7 @@ const productRule = z
     z.object({
       product: createTextRule('Enter the product name', MAX_PRODUCT_NAME_LENGTH),
       authorisationNo: createOptionalTextRule(MAX_AUTHORISATION_NO_LENGTH),
-      dose: createUnconvertedQuantityRule(DOSE_RANGE),
+      dose: createRequiredQuantityRule('Enter the dose', DOSE_RANGE),
       total: createOptionalUnconvertedQuantityRule(TOTAL_PRODUCT_RANGE).nullable(),
     }),
   );
@@ -67,7 +80,7 @@ export function createRecordFormSchema(getNow: () => Date): z.ZodType<RecordFiel
       field: optionalTextRule,
       crop: optionalTextRule,
       reason: optionalTextRule,
-      area: createUnconvertedQuantityRule(TREATED_AREA_RANGE),
+      area: createRequiredQuantityRule('Enter the area treated', TREATED_AREA_RANGE),
       products: z.array(productRule),
       waterVolLHa: createOptionalNumberRule(APPLICATION_VOLUME_RANGE),
       weather: optionalTextRule,

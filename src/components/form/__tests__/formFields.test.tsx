@@ -1,5 +1,4 @@
 import { mockAndroidDialogDismissal } from '@react-native-community/datetimepicker/jest';
-import { screen } from '@testing-library/react-native';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
