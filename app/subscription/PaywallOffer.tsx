@@ -28,6 +28,9 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
   const selectedProduct: Product | undefined = products.find(({ id }) => id === selectedId) ?? products[0];
   const { failureStatus, pendingType } = request;
   const noticeStatus = failureStatus ?? (productsState.status === 'unavailable' ? 'unavailable' : null);
+  const retryButton = (
+    <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={reloadProducts} />
+  );
 
   useEffect(() => {
     if (failureStatus) {
@@ -41,12 +44,12 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
       footer={<PurchaseButtons product={selectedProduct} request={request} />}
     >
       {noticeStatus && <BillingNotice status={noticeStatus} />}
+      {productsState.status === 'unavailable' && retryButton}
       {productsState.status === 'failed' && (
         <StatusCard tone="error" title="Could not load the prices" message="Check your signal or Wi-Fi.">
-          <ActionButton label="Try again" icon="refresh" variant="secondary" onPress={reloadProducts} />
+          {retryButton}
         </StatusCard>
       )}
-      <BenefitList />
       <PlanPicker
         products={products}
         isLoading={productsState.status === 'loading'}
@@ -58,6 +61,8 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
         Renews automatically at the price shown. To stop, cancel in {STORE_NAME} at least 24 hours before it
         renews. The free version works without subscribing.
       </SecondaryText>
+      {/* After the renewal terms, which Google Play requires to be visible with no further action. */}
+      <BenefitList />
       <ButtonRow>
         <ActionButton
           label="Terms of use"

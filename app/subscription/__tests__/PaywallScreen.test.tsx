@@ -48,6 +48,18 @@ describe('Paywall', () => {
     expect(screen.getByRole('button', { name: 'Buy for £4.99 a month' })).toBeEnabled();
   });
 
+  it('loads the prices on retry after the store was unavailable', async () => {
+    const { user, billing } = await openPaywall('offline');
+    jest.spyOn(billing, 'getProducts').mockResolvedValueOnce({ status: 'unavailable' });
+    await pressButton(user, 'Try again');
+    billing.outcome = 'success';
+
+    await pressButton(user, 'Try again');
+
+    expect(screen.queryByText('Purchases are unavailable')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Buy for £4.99 a month' })).toBeEnabled();
+  });
+
   it('says once that purchases are unavailable on a device with no billing', async () => {
     const { user, billing } = await openPaywall('offline');
     billing.getProducts = async () => ({ status: 'unavailable' });

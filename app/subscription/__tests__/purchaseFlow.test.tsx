@@ -74,6 +74,27 @@ describe('buying and restoring', () => {
     expect(screen.getByRole('button', { name: 'Manage subscription' })).toBeOnTheScreen();
   });
 
+  it('shows an error and writes nothing for an unverified purchase', async () => {
+    const { user, billing, services } = await openPaywall();
+    billing.buy = async () => ({ status: 'unverified' });
+
+    await pressButton(user, BUY_LABEL);
+
+    expect(screen.getByText('Could not confirm your purchase')).toBeOnTheScreen();
+    expect(services.storage.writtenKeys).not.toContain(ENTITLEMENT_KEY);
+  });
+
+  it('unlocks when a pending purchase is approved after the Paywall is closed', async () => {
+    const { user, billing } = await openPaywall('pending');
+    await pressButton(user, BUY_LABEL);
+    await pressButton(user, 'Close');
+
+    await act(() => billing.completePurchase('full_monthly'));
+    await advanceTimers();
+
+    expect(isPaidTopicLocked()).toBe(false);
+  });
+
   it.each([BUY_LABEL, RESTORE_LABEL])('marks "%s" busy and disabled while waiting', async (label) => {
     const { user } = await openPaywall('timeout');
 

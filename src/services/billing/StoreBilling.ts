@@ -4,7 +4,7 @@ import { type ProductId, productIdSchema, type Verification } from '@/src/models
 
 import type { Clock } from '../clock';
 import { type AccountState, getAccountState } from './accountState';
-import type { Billing, ProductsResult, PurchaseResult, RestoreResult } from './billing';
+import type { Billing, ExistingPurchase, ProductsResult, PurchaseResult, RestoreResult } from './billing';
 import type { NativeBillingModule, NativeOffer, NativeOutcome, OffersResponse } from './nativeBillingModule';
 import { buildProduct, findBaseOffer } from './offers';
 import { applyForegroundTimeout, applyQueryTimeout, type AppStateEmitter } from './timeouts';
@@ -35,13 +35,15 @@ export class StoreBilling implements Billing {
   }
 
   async buy(productId: ProductId, signal: AbortSignal): Promise<PurchaseResult> {
-    // Google Play rejects stale product details, and would sell a subscriber the other plan as well.
+    // Google Play rejects stale product details.
     const [{ outcome, offers = [] }, account] = await Promise.all([this.queryOffers(), this.queryAccount()]);
     if (signal.aborted) {
       return { status: 'cancelled' };
     }
-    if (account.status === 'active') {
-      return account;
+    // Google Play treats the plans as unrelated, and would bill for both.
+    const existingPurchase = getExistingPurchase(account);
+    if (existingPurchase) {
+      return existingPurchase;
     }
     const offer = findBaseOffer(offers, productId);
     if (!offer) {
@@ -56,17 +58,9 @@ export class StoreBilling implements Billing {
       return { status: syncOutcome === 'userCancelled' ? 'interrupted' : 'failed' };
     }
     const account = await this.queryAccount();
-    switch (account.status) {
-      case 'active':
-        return account;
-      case 'pending':
-        return { status: 'pending' };
-      case 'inactive':
-      case 'unlisted':
-        return { status: 'nothingFound' };
-      case 'unknown':
-        return { status: 'failed' };
-    }
+    return (
+      getExistingPurchase(account) ?? { status: account.status === 'unknown' ? 'failed' : 'nothingFound' }
+    );
   }
 
   async getEntitlement(): Promise<Verification> {
@@ -74,7 +68,7 @@ export class StoreBilling implements Billing {
     if (account.status === 'active') {
       return account;
     }
-    return { status: account.status === 'inactive' || account.status === 'pending' ? 'inactive' : 'unknown' };
+    return { status: account.status === 'unknown' || account.status === 'unlisted' ? 'unknown' : 'inactive' };
   }
 
   addPurchaseListener(listener: () => void): () => void {
@@ -130,13 +124,21 @@ export class StoreBilling implements Billing {
     return this.queryPurchaseResult({ status: 'unverified' });
   }
 
-  /** Returns `defaultResult` unless the account has an active or pending purchase. */
   private async queryPurchaseResult(defaultResult: PurchaseResult): Promise<PurchaseResult> {
-    const account = await this.queryAccount();
-    if (account.status === 'active') {
+    return getExistingPurchase(await this.queryAccount()) ?? defaultResult;
+  }
+}
+
+function getExistingPurchase(account: AccountState): ExistingPurchase | null {
+  switch (account.status) {
+    case 'active':
       return account;
-    }
-    return account.status === 'pending' ? { status: 'pending' } : defaultResult;
+    case 'pending':
+      return { status: 'pending' };
+    case 'suspended':
+      return { status: 'alreadyOwned' };
+    default:
+      return null;
   }
 }
 

@@ -15,7 +15,8 @@ const PLAY_CACHE_TTL_MS = 31 * millisecondsInDay;
  * What a purchases query shows about the store account. `'unlisted'` means that StoreKit lists no
  * subscription but its device cache can be stale, so it is conclusive only after `syncPurchases`.
  */
-export type AccountState = ActiveVerification | { status: 'inactive' | 'pending' | 'unlisted' | 'unknown' };
+export type AccountState =
+  ActiveVerification | { status: 'inactive' | 'pending' | 'suspended' | 'unlisted' | 'unknown' };
 
 export function getAccountState(response: PurchasesResponse, now: Date): AccountState {
   return response.store === 'appStore'
@@ -69,7 +70,10 @@ function getPlayState({ outcome, isOnline, purchases }: PlayPurchasesResponse, n
   if (!isOnline) {
     return { status: 'unknown' };
   }
-  return { status: purchases.some(({ state }) => state === 'pending') ? 'pending' : 'inactive' };
+  if (purchases.some(({ state }) => state === 'pending')) {
+    return { status: 'pending' };
+  }
+  return { status: purchases.some(({ state }) => state === 'suspended') ? 'suspended' : 'inactive' };
 }
 
 function buildActiveState(productId: string, expiresAtMs: number): ActiveVerification {

@@ -5,13 +5,14 @@ import type { Product } from '@/src/models/product';
 export type ProductsResult = { status: 'loaded'; products: Product[] } | { status: 'unavailable' | 'failed' };
 
 /** `'alreadyOwned'` means that the account has a subscription that gives no access, such as one on hold. */
+export type ExistingPurchase = ActiveVerification | { status: 'pending' | 'alreadyOwned' };
+
 export type PurchaseResult =
-  | ActiveVerification
-  | { status: 'pending' | 'cancelled' | 'unverified' | 'alreadyOwned' | 'unavailable' | 'failed' };
+  ExistingPurchase | { status: 'cancelled' | 'unverified' | 'unavailable' | 'failed' };
 
 /** `'interrupted'` means that sign-in was cancelled, which StoreKit also reports when offline. */
 export type RestoreResult =
-  ActiveVerification | { status: 'nothingFound' | 'pending' | 'interrupted' | 'unavailable' | 'failed' };
+  ExistingPurchase | { status: 'nothingFound' | 'interrupted' | 'unavailable' | 'failed' };
 
 /** The app store's subscription API. No method rejects: each failure is a result status. */
 export interface Billing {

@@ -46,7 +46,8 @@ export interface AppStoreTransaction {
 
 export interface PlayPurchase {
   productId: string;
-  state: 'purchased' | 'pending' | 'unspecified';
+  /** `'suspended'` means paused, or on hold after a declined renewal. */
+  state: 'purchased' | 'pending' | 'suspended' | 'unspecified';
 }
 
 export interface PlayPurchasesResponse {

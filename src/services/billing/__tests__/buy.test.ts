@@ -107,6 +107,30 @@ describe('StoreBilling.buy', () => {
     expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['pending', 'pending'],
+    ['suspended', 'alreadyOwned'],
+  ] as const)('does not sell a second plan while the first is %s', async (state, expectedStatus) => {
+    const { billing, nativeModule } = setUpGooglePlay(buildPlayResponse(state));
+
+    const result = await billing.buy('full_yearly', new AbortController().signal);
+
+    expect(result).toEqual({ status: expectedStatus });
+    expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
+  it('returns a payment that completes after the signal is aborted with the sheet open', async () => {
+    const { buyMonthly, nativeModule } = setUpAppStore();
+    const controller = new AbortController();
+    nativeModule.purchaseProduct.mockImplementation(async () => {
+      controller.abort();
+      nativeModule.purchasesResponse = buildAppStoreResponse({});
+      return 'ok';
+    });
+
+    expect(await buyMonthly(controller.signal)).toMatchObject({ status: 'active' });
+  });
+
   it.each<[NativeOutcome, string]>([
     ['ok', 'unavailable'],
     ['error', 'failed'],

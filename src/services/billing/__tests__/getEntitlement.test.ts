@@ -89,12 +89,19 @@ describe('StoreBilling.getEntitlement on Android', () => {
   it.each([
     ['inactive', 'an empty list while online', buildPlayResponse()],
     ['inactive', 'a pending purchase', buildPlayResponse('pending')],
+    ['inactive', 'a suspended subscription', buildPlayResponse('suspended')],
     ['unknown', 'an empty list while offline', { ...buildPlayResponse(), isOnline: false }],
     ['unknown', 'an error', { ...buildPlayResponse(), outcome: 'error' as const }],
   ])('is %s for %s', async (expectedStatus, _description, response) => {
     const { billing } = setUpGooglePlay(response);
 
     expect(await billing.getEntitlement()).toEqual({ status: expectedStatus });
+  });
+
+  it('is active if one subscription is suspended and another is purchased', async () => {
+    const { billing } = setUpGooglePlay(buildPlayResponse('suspended', 'purchased'));
+
+    expect(await billing.getEntitlement()).toMatchObject({ status: 'active' });
   });
 
   it('is unknown after the query timeout', async () => {

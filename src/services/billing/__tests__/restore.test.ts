@@ -47,6 +47,7 @@ describe('StoreBilling.restore on Android', () => {
     ['active', 'a listed purchase', buildPlayResponse('purchased')],
     ['nothingFound', 'an empty list while online', buildPlayResponse()],
     ['pending', 'a pending purchase', buildPlayResponse('pending')],
+    ['alreadyOwned', 'a suspended subscription', buildPlayResponse('suspended')],
     ['failed', 'an empty list while offline', { ...buildPlayResponse(), isOnline: false }],
     ['failed', 'an error', { ...buildPlayResponse(), outcome: 'error' as const }],
   ])('returns %s for %s', async (expectedStatus, _description, response) => {
