@@ -44,6 +44,7 @@ describe('buying and restoring', () => {
     [BUY_LABEL, 'nothingFound', 'Purchases are unavailable'],
     [BUY_LABEL, 'pending', 'Waiting for approval or payment'],
     [RESTORE_LABEL, 'nothingFound', 'No purchases found'],
+    [RESTORE_LABEL, 'pending', 'Waiting for approval or payment'],
     [RESTORE_LABEL, 'offline', CONNECTION_ERROR],
     [RESTORE_LABEL, 'cancelled', 'Restore did not finish'],
   ])('"%s" with the outcome %s shows "%s" and writes nothing', async (label, outcome, expectedText) => {
@@ -54,6 +55,17 @@ describe('buying and restoring', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(services.storage.writtenKeys).not.toContain(ENTITLEMENT_KEY);
+  });
+
+  it('unlocks when a failed purchase is retried', async () => {
+    const { user, billing } = await openPaywall();
+    billing.outcome = 'offline';
+    await pressButton(user, BUY_LABEL);
+    billing.outcome = 'success';
+
+    await pressButton(user, BUY_LABEL);
+
+    expect(isPaidTopicLocked()).toBe(false);
   });
 
   it('shows no error when the user dismisses the payment sheet', async () => {

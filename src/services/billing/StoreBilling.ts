@@ -49,6 +49,10 @@ export class StoreBilling implements Billing {
     if (!offer) {
       return buildFailure(outcome === 'ok' ? 'productUnavailable' : outcome);
     }
+    // An unknown account may own the other plan. On iOS, the subscription group prevents double billing.
+    if (account.status === 'unknown' && this.platform === 'android') {
+      return { status: 'failed' };
+    }
     return this.verifyPurchase(await this.openPaymentSheet(offer));
   }
 

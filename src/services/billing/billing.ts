@@ -1,7 +1,7 @@
 import type { ActiveVerification, ProductId, Verification } from '@/src/models/entitlement';
 import type { Product } from '@/src/models/product';
 
-/** `'unavailable'` means that this device or account cannot buy, so a retry will not help. */
+/** `'unavailable'` means that this device or account cannot buy, for example while signed out. */
 export type ProductsResult = { status: 'loaded'; products: Product[] } | { status: 'unavailable' | 'failed' };
 
 /** `'alreadyOwned'` means that the account has a subscription that gives no access, such as one on hold. */

@@ -1,7 +1,7 @@
-import { buildStorageEntries, type StoredData } from '@/dev/buildStorageEntries';
 import { type BillingOutcome, FakeBilling } from '@/dev/FakeBilling';
 import { FakeClock } from '@/dev/FakeClock';
 import { MemoryStorage } from '@/dev/MemoryStorage';
+import { buildStorageEntries, type StoredData } from '@/dev/buildStorageEntries';
 import { buildSubscriberData } from '@/dev/sampleData/subscription';
 import { ENTITLEMENT_KEY } from '@/src/models/entitlement';
 
@@ -88,6 +88,26 @@ describe('entitlement store', () => {
     await restorePurchases(signal);
 
     expect(getIsPro()).toBe(expectedIsPro);
+  });
+
+  it('caches expiresAt and lastVerifiedAt after an active verification', async () => {
+    const { refreshEntitlement, storage, billing } = await setUpStore();
+    await billing.buy('full_yearly');
+
+    await refreshEntitlement();
+
+    expect(JSON.parse(String(storage.entries.get(ENTITLEMENT_KEY)))).toMatchObject({
+      expiresAt: EXPIRES_AT,
+      lastVerifiedAt: NOW,
+    });
+  });
+
+  it('stays locked offline with no cache', async () => {
+    const { refreshEntitlement, getIsPro } = await setUpStore({}, 'offline');
+
+    await refreshEntitlement();
+
+    expect(getIsPro()).toBe(false);
   });
 
   it('locks before expiresAt if the store reports no subscription', async () => {

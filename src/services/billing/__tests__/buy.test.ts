@@ -119,6 +119,33 @@ describe('StoreBilling.buy', () => {
     expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
   });
 
+  it.each([
+    ['the purchases query fails', { ...buildPlayResponse(), outcome: 'error' as const }],
+    ['the device is offline', { ...buildPlayResponse('suspended'), isOnline: false }],
+  ])('opens no Google Play sheet if %s', async (_description, response) => {
+    const { buyMonthly, nativeModule } = setUpGooglePlay(response);
+
+    expect(await buyMonthly()).toEqual({ status: 'failed' });
+    expect(nativeModule.purchaseProduct).not.toHaveBeenCalled();
+  });
+
+  it('returns unavailable if both Google Play queries report billingUnavailable', async () => {
+    const outcome = 'billingUnavailable';
+    const { buyMonthly, nativeModule } = setUpGooglePlay({ ...buildPlayResponse(), outcome });
+    nativeModule.queryOffers.mockResolvedValue({ outcome, offers: [] });
+
+    expect(await buyMonthly()).toEqual({ status: 'unavailable' });
+  });
+
+  it('opens the App Store sheet even if the purchases query fails', async () => {
+    const { buyMonthly, nativeModule } = setUpAppStore();
+    nativeModule.queryPurchases.mockRejectedValue(new Error('queryPurchases failed.'));
+
+    await buyMonthly();
+
+    expect(nativeModule.purchaseProduct).toHaveBeenCalledWith('full_monthly', null);
+  });
+
   it('returns a payment that completes after the signal is aborted with the sheet open', async () => {
     const { buyMonthly, nativeModule } = setUpAppStore();
     const controller = new AbortController();
