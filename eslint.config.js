@@ -1,7 +1,7 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
 const testingLibraryPlugin = require('eslint-plugin-testing-library');
-const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['test/**', '**/__tests__/**'];
 
@@ -30,7 +30,12 @@ module.exports = defineConfig([
   { ignores: ['dist/', 'ios/', 'android/', '**/.expo/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      // Absolute, because dev/ has its own package.json but no node_modules.
+      'import/external-module-folders': [`${__dirname}/node_modules`],
+    },
     rules: {
       'import/order': [
         'error',

@@ -1,6 +1,5 @@
-import { add } from 'date-fns/add';
-
 import type { Clock } from '@/src/services/clock';
+import { add } from 'date-fns/add';
 
 /** A clock that moves only when it is set or advanced. */
 export class FakeClock implements Clock {

@@ -1,7 +1,7 @@
-import { buildStorageEntries } from './buildStorageEntries';
 import { FakeBilling } from './FakeBilling';
 import { FakeClock } from './FakeClock';
 import { MemoryStorage } from './MemoryStorage';
+import { buildStorageEntries } from './sampleData/buildStorageEntries';
 import { buildUserData, SAMPLE_NOW, type SampleUser } from './sampleData/user';
 
 export interface MemoryServicesOptions extends SampleUser {

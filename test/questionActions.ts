@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getOptionIndex } from '@/dev/sampleData/attempts';
 import { allQuestions } from '@/src/data/questions';
-import { OPTION_LETTERS, type Question } from '@/src/models/content';
+import { OPTION_LETTERS, type Question } from '@/src/models/content/question';
 
 import { advanceTimers } from './renderApp';
 import { matchRowTitle, openTab, pressButton, pressRadio, type User } from './userActions';

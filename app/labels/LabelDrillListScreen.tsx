@@ -9,8 +9,8 @@ import { canOpenPanel, getPanelQuestions } from '@/src/data/questionBank';
 import { useLatestAttempts } from '@/src/hooks/revision/useAttempts';
 import { useIsPro } from '@/src/hooks/useIsPro';
 import { useRouteBanks } from '@/src/hooks/useStudyRoute';
-import { BANK_TITLES } from '@/src/models/content';
-import type { LabelPanel } from '@/src/models/labelPanel';
+import type { LabelPanel } from '@/src/models/content/labelPanel';
+import { BANK_TITLES } from '@/src/models/content/question';
 import { calculateProgress } from '@/src/models/revision/progress';
 
 import type { ScreenProps } from '../navigation/rootStack';

@@ -5,7 +5,7 @@ import { IconActionButton } from '@/src/components/controls/IconActionButton';
 import { ZoomableLabel } from '@/src/components/label/ZoomableLabel';
 import { getLabelPanel } from '@/src/data/labelPanels';
 import { getPanelQuestions } from '@/src/data/questionBank';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 import { ReadAsTextButton } from './ReadAsTextButton';
 import type { ScreenProps } from '../navigation/rootStack';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconText } from '@/src/components/layout/IconText';
 import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
 import { getLabelImage } from '@/src/data/labelPanels/labelImages';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { useColors } from '@/src/themes/theme';
 
 import { useRootNavigation } from '../navigation/rootStack';

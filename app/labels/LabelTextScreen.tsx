@@ -6,7 +6,7 @@ import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { Section } from '@/src/components/layout/Section';
 import { getLabelPanel } from '@/src/data/labelPanels';
-import { FICTIONAL_LABEL_NOTICE } from '@/src/models/labelPanel';
+import { FICTIONAL_LABEL_NOTICE } from '@/src/models/content/labelPanel';
 
 import type { ScreenProps } from '../navigation/rootStack';
 

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
 import { LongFormScreen } from '@/src/components/form/LongFormScreen';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { useShowMessage } from '@/src/hooks/useShowMessage';
 import { EntryLimitError } from '@/src/stores/logs/logStore';
 
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { useRootNavigation } from '../navigation/rootStack';
 
 interface EditorFormProps<Input extends FieldValues, Output extends FieldValues> {
@@ -38,11 +37,8 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
     shouldFocusError: false,
   });
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-
-  // `usePreventRemove` blocks `goBack` until a render with `isSaved` has been committed.
+  // `LeaveGuard` blocks `goBack` until a render with `isSaved` has been committed.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -78,17 +74,7 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
       >
         {children}
       </LongFormScreen>
-      {blockedAction && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="They have not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(null)}
-        />
-      )}
+      <LeaveGuard isActive={form.formState.isDirty && !isSaved} />
     </FormProvider>
   );
 }

@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmedActionButton } from '@/src/components/controls/ConfirmedActionButton';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { useLogEntry } from '@/src/hooks/logs/useLogEntry';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
@@ -29,9 +29,7 @@ export function EntryDetails<Entry extends LogEntry>({
   const navigation = useRootNavigation();
   const showMessage = useShowMessage();
   const entry = useLogEntry(store, entryId);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const deletion = useAsyncAction(async () => {
-    setIsConfirmingDelete(false);
     await store.getState().deleteItem(entryId);
     showMessage('Entry deleted');
   }, 'Could not delete the entry. Try again.');
@@ -49,12 +47,17 @@ export function EntryDetails<Entry extends LogEntry>({
     <ScrollScreen
       footer={
         <ButtonRow>
-          <ActionButton
+          <ConfirmedActionButton
             label="Delete"
             icon="delete-outline"
             variant="destructive"
             isLoading={deletion.isPending}
-            onPress={() => setIsConfirmingDelete(true)}
+            dialog={{
+              title: 'Delete this entry?',
+              message: 'This cannot be undone.',
+              confirmLabel: 'Delete entry',
+            }}
+            onConfirm={deletion.runAction}
             style={rowButtonStyle}
           />
           <ActionButton
@@ -68,16 +71,6 @@ export function EntryDetails<Entry extends LogEntry>({
       }
     >
       {renderEntry(entry)}
-      {isConfirmingDelete && (
-        <ConfirmDialog
-          title="Delete this entry?"
-          message="This cannot be undone."
-          confirmLabel="Delete entry"
-          isDestructive
-          onConfirm={deletion.runAction}
-          onCancel={() => setIsConfirmingDelete(false)}
-        />
-      )}
     </ScrollScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { useIsPro } from '@/src/hooks/useIsPro';
-import type { Bank } from '@/src/models/content';
+import type { Bank } from '@/src/models/content/question';
 
 const BANK_NOTES: Record<Bank, string> = {
   pa1: 'The real PA1 test may differ in length and pass mark.',

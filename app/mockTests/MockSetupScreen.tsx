@@ -13,7 +13,7 @@ import { BankChips } from '@/src/components/progress/BankChips';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { useRouteBanks } from '@/src/hooks/useStudyRoute';
-import { BANK_TITLES } from '@/src/models/content';
+import { BANK_TITLES } from '@/src/models/content/question';
 import { formatDateTime } from '@/src/models/dates';
 import {
   EXTRA_TIME_PERCENT,

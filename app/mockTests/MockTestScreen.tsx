@@ -2,7 +2,7 @@ import { type ReactElement, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/src/contexts/StoresContext';
-import { BANK_TITLES } from '@/src/models/content';
+import { BANK_TITLES } from '@/src/models/content/question';
 
 import { MockResult } from './MockResult';
 import { MockRun } from './MockRun';

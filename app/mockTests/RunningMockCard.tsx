@@ -4,7 +4,7 @@ import { ActionButton } from '@/src/components/controls/ActionButton';
 import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { Countdown } from '@/src/components/mockTest/Countdown';
 import { useRunningMockTest } from '@/src/hooks/revision/useRunningMockTest';
-import { BANK_TITLES } from '@/src/models/content';
+import { BANK_TITLES } from '@/src/models/content/question';
 
 import { useRootNavigation } from '../navigation/rootStack';
 

@@ -6,40 +6,53 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { CalculatorId } from '@/src/models/calculators';
-import type { Bank } from '@/src/models/content';
+import type { Bank } from '@/src/models/content/question';
+import type { ChecklistKind } from '@/src/models/logs/checklist';
+import type { EditorSource } from '@/src/models/records/editorSource';
 
-import type { CalculatorParamList } from '../calculators/calculatorParams';
-import type { ExportParamList } from '../export/exportParams';
-import type { LogParamList } from '../logs/logParams';
-import type { RecordParamList } from '../records/recordParams';
-
-type RootParamList = CalculatorParamList &
-  ExportParamList &
-  LogParamList &
-  RecordParamList & {
-    Welcome: undefined;
-    Home: undefined;
-    ChangeRoute: undefined;
-    Practice: { title: string; questionIds: string[] };
-    LabelDrillList: undefined;
-    LabelDrill: { labelPanelId: string };
-    LabelViewer: { labelPanelId: string; stem: string };
-    LabelText: { labelPanelId: string };
-    MockSetup: { bank: Bank } | undefined;
-    MockTest: { mockTestId: string };
-    Progress: undefined;
-    QuestionSearch: undefined;
-    CalculationPracticeList: undefined;
-    /** Without `calculatorId`, the calculators are mixed. */
-    CalculationPractice: { calculatorId?: CalculatorId };
-    ReferenceCardList: undefined;
-    ReferenceCard: { cardId: string };
-    Backup: undefined;
-    Restore: undefined;
-    Paywall: undefined;
-    Terms: undefined;
-    Privacy: undefined;
-  };
+type RootParamList = {
+  Welcome: undefined;
+  Home: undefined;
+  ChangeRoute: undefined;
+  Practice: { title: string; questionIds: string[] };
+  LabelDrillList: undefined;
+  LabelDrill: { labelPanelId: string };
+  LabelViewer: { labelPanelId: string; stem: string };
+  LabelText: { labelPanelId: string };
+  MockSetup: { bank: Bank } | undefined;
+  MockTest: { mockTestId: string };
+  Progress: undefined;
+  QuestionSearch: undefined;
+  CalculationPracticeList: undefined;
+  /** Without `calculatorId`, the calculators are mixed. */
+  CalculationPractice: { calculatorId?: CalculatorId };
+  CalculatorList: undefined;
+  Calculator: { calculatorId: CalculatorId };
+  RecordList: undefined;
+  RecordDetails: { recordId: string };
+  RecordEditor: EditorSource;
+  /** `recordId` exports that record alone. `holdingKey` is the result of `ChooseHolding`. */
+  ExportRecords: { recordId?: string; holdingKey?: string } | undefined;
+  ChooseHolding: undefined;
+  CalibrationLog: undefined;
+  CalibrationEntry: { entryId: string };
+  /** Without `entryId`, the editor adds an entry. */
+  CalibrationEditor: { entryId?: string };
+  CpdLog: undefined;
+  CpdEntry: { entryId: string };
+  /** Without `entryId`, the editor adds an entry. */
+  CpdEditor: { entryId?: string };
+  CpdScheme: undefined;
+  Checklist: { kind: ChecklistKind };
+  ChecklistHistory: { kind: ChecklistKind };
+  ReferenceCardList: undefined;
+  ReferenceCard: { cardId: string };
+  Backup: undefined;
+  Restore: undefined;
+  Paywall: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+};
 
 export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
 

@@ -4,7 +4,7 @@ import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { PracticeQuestion } from '@/src/components/question/PracticeQuestion';
 import { generateCalculationQuestion } from '@/src/models/calculationPractice/generateCalculationQuestion';
 import { CALCULATOR_IDS, type CalculatorId } from '@/src/models/calculators';
-import type { MultipleChoiceQuestion } from '@/src/models/content';
+import type { MultipleChoiceQuestion } from '@/src/models/content/question';
 import { shuffleItems } from '@/src/utils/random';
 
 import type { ScreenProps } from '../navigation/rootStack';

@@ -10,7 +10,7 @@ import { getSourceLine } from '@/src/data/citations';
 import { canOpenQuestion } from '@/src/data/questionBank';
 import { usePracticeSession } from '@/src/hooks/revision/usePracticeSession';
 import { useIsPro } from '@/src/hooks/useIsPro';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { formatCount } from '@/src/utils/formatCount';
 
 import { PracticeSummary } from './PracticeSummary';

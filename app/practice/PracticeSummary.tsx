@@ -7,7 +7,7 @@ import { ListScreen } from '@/src/components/layout/ListScreen';
 import { Section } from '@/src/components/layout/Section';
 import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 import { useRootNavigation } from '../navigation/rootStack';
 

@@ -1,6 +1,6 @@
 import { canOpenQuestion } from '@/src/data/questionBank';
 import { useIsPro } from '@/src/hooks/useIsPro';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 import { useRootNavigation } from '../navigation/rootStack';
 

@@ -1,7 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { ActionButton } from '@/src/components/controls/ActionButton';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmedActionButton } from '@/src/components/controls/ConfirmedActionButton';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { useShowMessage } from '@/src/hooks/useShowMessage';
@@ -13,10 +12,8 @@ export function DeleteRecordButton({ recordId }: { recordId: string }): ReactEle
   const navigation = useRootNavigation();
   const { applicationRecords, recordDraft } = useStores();
   const showMessage = useShowMessage();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   const deleteAction = useAsyncAction(async () => {
-    setIsConfirming(false);
     // The draft goes first, so that a kill between the two writes leaves no draft of a deleted record.
     if (recordDraft.getState().value?.recordId === recordId) {
       await recordDraft.getState().setValue(null);
@@ -29,24 +26,13 @@ export function DeleteRecordButton({ recordId }: { recordId: string }): ReactEle
   }, 'Could not delete the record. Try again.');
 
   return (
-    <>
-      <ActionButton
-        label="Delete record"
-        icon="delete-outline"
-        variant="destructive"
-        isLoading={deleteAction.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Delete this record?"
-          message="This cannot be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={deleteAction.runAction}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      label="Delete record"
+      icon="delete-outline"
+      variant="destructive"
+      isLoading={deleteAction.isPending}
+      dialog={{ title: 'Delete this record?', message: 'This cannot be undone.', confirmLabel: 'Delete' }}
+      onConfirm={deleteAction.runAction}
+    />
   );
 }

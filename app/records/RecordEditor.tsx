@@ -9,8 +9,8 @@ import { createRecordFormSchema } from '@/src/forms/records/recordFormSchema';
 import { useDraftAutosave } from '@/src/hooks/records/useDraftAutosave';
 import type { EditorSession } from '@/src/hooks/records/useEditorSession';
 
-import { LeaveGuard } from './LeaveGuard';
 import { useSaveRecord } from './useSaveRecord';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { useRootNavigation } from '../navigation/rootStack';
 
 export function RecordEditor({ session }: { session: EditorSession }): ReactElement {

@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/src/components/controls/ListRow';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { referenceCards } from '@/src/data/referenceCards';
-import { useIsStackedLayout } from '@/src/hooks/useIsStackedLayout';
 import { spacing } from '@/src/themes/spacing';
 
 import type { ScreenProps } from '../navigation/rootStack';
 
 export function ReferenceCardListScreen({ navigation }: ScreenProps<'ReferenceCardList'>): ReactElement {
-  // At large text sizes, the longest titles need the width that the icon takes.
-  const isStacked = useIsStackedLayout();
   return (
     <ScrollScreen>
       <View style={styles.list}>
@@ -20,7 +17,7 @@ export function ReferenceCardListScreen({ navigation }: ScreenProps<'ReferenceCa
             key={card.id}
             title={card.title}
             description={card.summary}
-            icon={isStacked ? undefined : card.icon}
+            icon={card.icon}
             onPress={() => navigation.navigate('ReferenceCard', { cardId: card.id })}
           />
         ))}

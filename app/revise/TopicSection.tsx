@@ -7,7 +7,7 @@ import { useStores } from '@/src/contexts/StoresContext';
 import { getBankTopics, getTopicQuestions } from '@/src/data/questionBank';
 import { useIsPro } from '@/src/hooks/useIsPro';
 import { canOpenTopic } from '@/src/models/access';
-import { type Bank, BANK_TITLES, type Topic } from '@/src/models/content';
+import { type Bank, BANK_TITLES, type Topic } from '@/src/models/content/question';
 import {
   calculateProgress,
   indexLatestAttempts,

@@ -7,8 +7,8 @@ import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { Section } from '@/src/components/layout/Section';
 import { CONTENT_CHECKED_DATE } from '@/src/data/questionBank';
 import { useStudyRoute } from '@/src/hooks/useStudyRoute';
+import { FICTIONAL_PRODUCTS_NOTICE } from '@/src/models/content/notices';
 import { formatDate } from '@/src/models/dates';
-import { FICTIONAL_PRODUCTS_NOTICE } from '@/src/models/notices';
 import { STUDY_ROUTE_DEFINITIONS } from '@/src/models/profile';
 
 import { BackupSection } from '../backup/BackupSection';

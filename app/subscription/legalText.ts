@@ -1,4 +1,8 @@
-import { FICTIONAL_PRODUCTS_NOTICE, FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '@/src/models/notices';
+import {
+  FICTIONAL_PRODUCTS_NOTICE,
+  FOLLOW_LABEL_NOTICE,
+  INDEPENDENCE_NOTICE,
+} from '@/src/models/content/notices';
 import { STORE_NAME } from '@/src/services/billing/storefront';
 
 interface LegalSection {

@@ -1,10 +1,10 @@
 import { getTopic, getTopicQuestions } from '@/src/data/questionBank';
 import { allQuestions } from '@/src/data/questions';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { type Attempt, createAttempt } from '@/src/models/revision/attempt';
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { createSeededRandom } from '../createSeededRandom';
+import { createSeededRandom } from './createSeededRandom';
 import { SAMPLE_NOW } from './user';
 
 const MINUTES_BETWEEN_ATTEMPTS = 20;

@@ -1,5 +1,5 @@
 import { findQuestion, getBankQuestions } from '@/src/data/questionBank';
-import type { Bank } from '@/src/models/content';
+import type { Bank } from '@/src/models/content/question';
 import { drawQuestions } from '@/src/models/mockTests/drawQuestions';
 import { MOCK_FORMATS } from '@/src/models/mockTests/mockFormat';
 import { createMockTest, type FinishedMockTest, type RunningMockTest } from '@/src/models/mockTests/mockTest';
@@ -7,8 +7,8 @@ import { scoreMockTest } from '@/src/models/mockTests/scoring';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subDays } from 'date-fns/subDays';
 
-import { createSeededRandom } from '../createSeededRandom';
 import { getOptionIndex } from './attempts';
+import { createSeededRandom } from './createSeededRandom';
 import { SAMPLE_NOW } from './user';
 
 const SAMPLE_SCORES = [22, 26, 29, 27, 31, 33];

@@ -1,6 +1,6 @@
 import { applyVerification, ENTITLEMENT_KEY } from '@/src/models/entitlement';
 
-import type { StoredData } from '../buildStorageEntries';
+import type { StoredData } from './buildStorageEntries';
 import { buildFakePurchase, FAKE_PURCHASE_KEY } from '../FakeBilling';
 
 /** Returns the app's cache and `FakeBilling`'s purchase for a yearly subscription bought at `now`. */

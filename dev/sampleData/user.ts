@@ -1,6 +1,6 @@
 import type { StudyRoute } from '@/src/models/profile';
 
-import type { StoredData } from '../buildStorageEntries';
+import type { StoredData } from './buildStorageEntries';
 import { buildSubscriberData } from './subscription';
 
 /** The current time in tests, screenshots and benchmarks: 10:00 BST. Sample data is dated before it. */

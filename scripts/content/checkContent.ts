@@ -1,5 +1,5 @@
 /** Prints the figures of each bank, and exits with 1 if the bundled content breaks a rule. */
-import { type Bank, BANKS } from '@/src/models/content';
+import { type Bank, BANKS } from '@/src/models/content/question';
 
 import { bundledContent, selectQuestions } from './content';
 import { findContentErrors } from './contentErrors';

@@ -3,9 +3,9 @@ import { allTopics } from '@/src/data/questionBank';
 import { allQuestions } from '@/src/data/questions';
 import { referenceCards } from '@/src/data/referenceCards';
 import sources from '@/src/data/sources.json';
-import type { Question, Source, Topic } from '@/src/models/content';
-import type { LabelPanel } from '@/src/models/labelPanel';
-import type { ReferenceCard } from '@/src/models/referenceCard';
+import type { LabelPanel } from '@/src/models/content/labelPanel';
+import type { Question, Source, Topic } from '@/src/models/content/question';
+import type { ReferenceCard } from '@/src/models/content/referenceCard';
 
 export interface Content {
   topics: readonly Topic[];

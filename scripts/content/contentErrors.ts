@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Bank, BANKS } from '@/src/models/content';
+import { type Bank, BANKS } from '@/src/models/content/question';
 import { MOCK_FORMATS } from '@/src/models/mockTests/mockFormat';
 
 import { type Content, selectQuestions } from './content';

@@ -1,4 +1,4 @@
-import { type MultipleChoiceQuestion, OPTION_LETTERS } from '@/src/models/content';
+import { type MultipleChoiceQuestion, OPTION_LETTERS } from '@/src/models/content/question';
 
 const ABSOLUTE_WORDS = /\b(only|always|never|any|all|every|none|nothing|no|must not|whatever|regardless)\b/i;
 

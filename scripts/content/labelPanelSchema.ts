@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { BANKS } from '@/src/models/content';
 import {
   LABEL_ARTWORKS,
   LABEL_LAYOUTS,
   LABEL_SECTION_ROLES,
   type LabelPanel,
   SIGNAL_WORDS,
-} from '@/src/models/labelPanel';
-import { PICTOGRAM_IDS } from '@/src/models/pictogram';
+} from '@/src/models/content/labelPanel';
+import { PICTOGRAM_IDS } from '@/src/models/content/pictogram';
+import { BANKS } from '@/src/models/content/question';
 
 const IMAGE_WIDTH_PX = 2000;
 

@@ -1,4 +1,4 @@
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 /** Two questions are near-duplicates when their stems and their answers both reach this Jaccard index. */
 const MIN_SIMILARITY = 0.6;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { BANKS, OPTION_LETTERS, type Question, type Source, type Topic } from '@/src/models/content';
+import { BANKS, OPTION_LETTERS, type Question, type Source, type Topic } from '@/src/models/content/question';
 import { optionIndexSchema } from '@/src/models/revision/attempt';
 
 const nonBlankText = z.string().trim().min(1);

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
-import { PICTOGRAM_IDS } from '@/src/models/pictogram';
-import { DIAGRAM_IDS, LIST_MARKERS, type ReferenceCard, SPRAY_PATTERNS } from '@/src/models/referenceCard';
+import { PICTOGRAM_IDS } from '@/src/models/content/pictogram';
+import {
+  DIAGRAM_IDS,
+  LIST_MARKERS,
+  type ReferenceCard,
+  SPRAY_PATTERNS,
+} from '@/src/models/content/referenceCard';
 import { type NozzleColor, nozzleColors } from '@/src/themes/nozzleColors';
 
 const MIN_GLOSSARY_ENTRY_COUNT = 60;

@@ -1,4 +1,4 @@
-import type { LabelArtwork } from '@/src/models/labelPanel';
+import type { LabelArtwork } from '@/src/models/content/labelPanel';
 
 const TILE_SIZE = 60;
 

@@ -1,6 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 
-import type { LabelPanel } from '@/src/models/labelPanel';
+import type { LabelPanel } from '@/src/models/content/labelPanel';
 
 import { buildLabelHtml } from './labelHtml';
 

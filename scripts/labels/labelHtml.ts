@@ -1,4 +1,4 @@
-import { FICTIONAL_LABEL_NOTICE, type LabelPanel } from '@/src/models/labelPanel';
+import { FICTIONAL_LABEL_NOTICE, type LabelPanel } from '@/src/models/content/labelPanel';
 
 import { buildArtworkSvg } from './artwork';
 import { LAYOUT_ROWS, type LayoutColumn, type LayoutSlot } from './layouts';

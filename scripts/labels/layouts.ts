@@ -1,4 +1,4 @@
-import type { LabelLayout, LabelSectionRole } from '@/src/models/labelPanel';
+import type { LabelLayout, LabelSectionRole } from '@/src/models/content/labelPanel';
 
 export type LayoutSlot = LabelSectionRole | 'header';
 

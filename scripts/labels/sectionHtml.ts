@@ -1,5 +1,5 @@
 import { getPictogram } from '@/src/data/pictograms';
-import type { LabelBlock, LabelSection } from '@/src/models/labelPanel';
+import type { LabelBlock, LabelSection } from '@/src/models/content/labelPanel';
 
 // Matches the space in a growth stage ("GS 39") and between a number and its unit ("5 m").
 const NON_BREAKING_SPACE_PATTERN = /(?<=\bGS) |(?<=\d) (?=(?:m|cm|mm|g|L|mL|km|°C|hours|days)\b)/g;

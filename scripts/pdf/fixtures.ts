@@ -1,5 +1,5 @@
-import { createSeededRandom } from '@/dev/createSeededRandom';
 import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
+import { createSeededRandom } from '@/dev/sampleData/createSeededRandom';
 import { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH } from '@/src/models/logEntry';
 import {
   type ApplicationRecord,

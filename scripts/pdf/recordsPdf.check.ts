@@ -5,11 +5,11 @@ import { after, before, describe, it } from 'node:test';
 import type { Browser, Page } from 'playwright-core';
 
 import { buildApplicationRecord, buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
+import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '@/src/models/content/notices';
 import { PDF_COLUMNS } from '@/src/models/export/pdf/columns';
 import { paginateRecords } from '@/src/models/export/pdf/pagination';
 import { buildRecordsHtml } from '@/src/models/export/pdf/recordsHtml';
 import { selectRecordsInRange } from '@/src/models/export/recordSelection';
-import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '@/src/models/notices';
 import type { ApplicationRecord } from '@/src/models/records/applicationRecord';
 
 import { buildLimitRecord, buildRandomRecords } from './fixtures';

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import type { Browser, ViewportSize } from 'playwright-core';
 
-import { buildStorageEntries } from '@/dev/buildStorageEntries';
+import { buildStorageEntries } from '@/dev/sampleData/buildStorageEntries';
 import { buildUserData, SAMPLE_NOW } from '@/dev/sampleData/user';
 
 import { launchChromium } from '../launchChromium';

@@ -1,4 +1,4 @@
-import { type Citation, formatSourceLine, type Source } from '@/src/models/content';
+import { type Citation, formatSourceLine, type Source } from '@/src/models/content/question';
 
 import sourcesJson from './sources.json';
 

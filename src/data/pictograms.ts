@@ -1,4 +1,4 @@
-import { type Pictogram, PICTOGRAM_IDS, type PictogramId } from '@/src/models/pictogram';
+import { type Pictogram, PICTOGRAM_IDS, type PictogramId } from '@/src/models/content/pictogram';
 
 // CLP prescribes these colours, so they do not follow the app's theme.
 const DIAMOND = '<path d="M50 5 95 50 50 95 5 50Z" fill="#fff" stroke="#e30613" stroke-width="6.5"/>';

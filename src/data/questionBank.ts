@@ -1,5 +1,5 @@
 import { canOpenTopic } from '@/src/models/access';
-import type { Bank, Question, Topic } from '@/src/models/content';
+import type { Bank, Question, Topic } from '@/src/models/content/question';
 import { groupItems } from '@/src/utils/groupItems';
 
 import { allQuestions } from './questions';

@@ -105,15 +105,6 @@ export function createQuantityRule(range: QuantityRange): z.ZodType<Quantity, Qu
   return createUnconvertedQuantityRule(range).transform(toBaseQuantity);
 }
 
-/** Gives the quantity in its base unit. Blank text gives `undefined`, never 0. */
-export function createOptionalQuantityRule(
-  range: QuantityRange,
-): z.ZodType<Quantity | undefined, QuantityText> {
-  return createOptionalUnconvertedQuantityRule(range).transform(
-    (quantity) => quantity && toBaseQuantity(quantity),
-  );
-}
-
 /** Returns the text of a number field that holds `value`. */
 export function toNumberText(value: number | undefined): string {
   return value === undefined ? '' : formatDecimal(value);

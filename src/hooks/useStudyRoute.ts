@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '@/src/contexts/StoresContext';
-import type { Bank } from '@/src/models/content';
+import type { Bank } from '@/src/models/content/question';
 import { STUDY_ROUTE_DEFINITIONS, type StudyRoute } from '@/src/models/profile';
 
 /** For screens that are mounted only after onboarding. */

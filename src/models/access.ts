@@ -1,5 +1,5 @@
 /** Every rule that separates the free version from the full version. */
-import type { Topic } from './content';
+import type { Topic } from './content/question';
 
 const IS_FEATURE_FREE = {
   checklists: true,

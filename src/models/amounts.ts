@@ -52,6 +52,11 @@ export function formatDecimal(value: number): string {
   return new Big(value).toFixed();
 }
 
+/** Formats an optional `value` with all its digits, followed by `unit`. */
+export function formatMeasurement(value: number | undefined, unit: string): string | undefined {
+  return value === undefined ? undefined : `${formatDecimal(value)} ${unit}`;
+}
+
 function isBaseUnit(unit: BaseUnit | RateUnit): unit is BaseUnit {
   return unit in SUBUNITS;
 }

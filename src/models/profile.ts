@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Bank } from './content';
+import type { Bank } from './content/question';
 import { instantSchema } from './dates';
 
 export const STUDY_ROUTES = ['pa1', 'pa6a', 'both', 'rodent'] as const;

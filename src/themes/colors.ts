@@ -20,6 +20,8 @@ export const lightColors = {
   inverseSurface: '#22303C',
   inverseOnSurface: '#F1F5F9',
   inversePrimary: '#9CCAFA',
+  /** Covers the screen behind a dialog. */
+  backdrop: '#14202B80',
 };
 
 export type Palette = typeof lightColors;
@@ -45,6 +47,7 @@ export const darkColors: Palette = {
   inverseSurface: '#E8EEF4',
   inverseOnSurface: '#14202B',
   inversePrimary: '#0B4F8A',
+  backdrop: '#000000B3',
 };
 
 export type Tone = 'info' | 'success' | 'warning' | 'error';

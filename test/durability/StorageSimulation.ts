@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { createMemoryServices } from '@/dev/createMemoryServices';
-import { createSeededRandom } from '@/dev/createSeededRandom';
 import { launchStores } from '@/dev/launchStores';
 import { MemoryStorage } from '@/dev/MemoryStorage';
 import { buildApplicationRecord, buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
 import { buildAttempt, buildAttempts } from '@/dev/sampleData/attempts';
+import { createSeededRandom } from '@/dev/sampleData/createSeededRandom';
 import { allQuestions } from '@/src/data/questions';
 import { COLLECTION_NAMES } from '@/src/models/backup/backup';
 import { restoreBackup } from '@/src/stores/backup/restoreBackup';

@@ -12,9 +12,9 @@ import { getChecklist } from '@/src/data/checklists';
 import { useCurrentRun } from '@/src/hooks/logs/useCurrentRun';
 import { useRunHistory } from '@/src/hooks/logs/useRunHistory';
 import { useLoadedStore } from '@/src/hooks/useLoadedStore';
+import { FOLLOW_LABEL_NOTICE } from '@/src/models/content/notices';
 import { formatDateTime } from '@/src/models/dates';
 import { type ChecklistKind, getCurrentItems } from '@/src/models/logs/checklist';
-import { FOLLOW_LABEL_NOTICE } from '@/src/models/notices';
 
 import { type ScreenProps, useRootNavigation } from '../../navigation/rootStack';
 

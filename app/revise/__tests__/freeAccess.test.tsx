@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildAttempt, buildTopicAttempts } from '@/dev/sampleData/attempts';
 import { getTopic, getUnlockedQuestions } from '@/src/data/questionBank';
 import { allQuestions } from '@/src/data/questions';
-import { BANKS } from '@/src/models/content';
+import { BANKS } from '@/src/models/content/question';
 import { answerQuestions } from '@/test/questionActions';
 import { renderApp } from '@/test/renderApp';
 import { pressButton, pressRow } from '@/test/userActions';

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
+import { useIsStackedLayout } from '@/src/hooks/useIsStackedLayout';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
@@ -28,11 +29,13 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  // At large text sizes, the longest titles need the width that the icon takes.
+  const isIconHidden = useIsStackedLayout();
   const accessibilityLabel = [title, description, isLocked && 'locked'].filter(Boolean).join(', ');
   return (
     <SurfaceCard onPress={onPress} accessibilityLabel={accessibilityLabel}>
       <View style={styles.row}>
-        {icon !== undefined && (
+        {icon !== undefined && !isIconHidden && (
           <View style={[styles.iconTile, { backgroundColor: colors.tint }]}>
             <Icon source={icon} size={sizes.icon} color={colors.primary} />
           </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '@/src/models/notices';
+import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '@/src/models/content/notices';
 
 import { StatusCard } from './StatusCard';
 

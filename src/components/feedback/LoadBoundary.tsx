@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { LoadableState } from '@/src/stores/storage/loadStatus';
+import type { LoadableState } from '@/src/stores/storage/loadableState';
 
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { LoadableState } from '@/src/stores/storage/loadStatus';
+import type { LoadableState } from '@/src/stores/storage/loadableState';
 
 import { StatusCard } from './StatusCard';
 import { ActionButton } from '../controls/ActionButton';

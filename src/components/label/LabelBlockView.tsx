@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native-paper';
 
 import { getPictogram } from '@/src/data/pictograms';
-import type { LabelBlock } from '@/src/models/labelPanel';
+import type { LabelBlock } from '@/src/models/content/labelPanel';
 
 import { SurfaceCard } from '../layout/SurfaceCard';
 

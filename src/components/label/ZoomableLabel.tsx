@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import { getLabelImage } from '@/src/data/labelPanels/labelImages';
-import type { LabelPanel } from '@/src/models/labelPanel';
+import type { LabelPanel } from '@/src/models/content/labelPanel';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 

@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { CALIBRATION_LABELS } from '@/src/forms/logs/calibrationForm';
-import { formatDecimal } from '@/src/models/amounts';
+import { formatMeasurement } from '@/src/models/amounts';
 import { formatDate } from '@/src/models/dates';
 import type { CalibrationEntry } from '@/src/models/logs/calibrationEntry';
 
 import { ValueList } from './ValueList';
-
-function formatMeasurement(value: number | undefined, unit: string): string | undefined {
-  return value === undefined ? undefined : `${formatDecimal(value)} ${unit}`;
-}
 
 /** Shows the fields of `entry` as they were typed, without rounding. */
 export function CalibrationValues({ entry }: { entry: CalibrationEntry }): ReactElement {

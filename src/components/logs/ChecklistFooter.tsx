@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -7,7 +7,7 @@ import { useShowMessage } from '@/src/hooks/useShowMessage';
 
 import { ActionButton } from '../controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ConfirmedActionButton } from '../controls/ConfirmedActionButton';
 import { ProgressMeter } from '../feedback/ProgressMeter';
 
 interface ChecklistFooterProps {
@@ -25,16 +25,10 @@ export function ChecklistFooter({
   onSave,
 }: ChecklistFooterProps): ReactElement {
   const showMessage = useShowMessage();
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const saveAction = useAsyncAction(async () => {
     await onSave();
     showMessage('Saved to your history');
   });
-
-  function confirmReset(): void {
-    setIsConfirmingReset(false);
-    onReset();
-  }
 
   return (
     <>
@@ -46,12 +40,17 @@ export function ChecklistFooter({
         />
       </View>
       <ButtonRow>
-        <ActionButton
+        <ConfirmedActionButton
           label="Reset"
           icon="restore"
           variant="secondary"
           isDisabled={tickedCount === 0}
-          onPress={() => setIsConfirmingReset(true)}
+          dialog={{
+            title: 'Clear these ticks?',
+            message: 'Your history stays as it is.',
+            confirmLabel: 'Clear ticks',
+          }}
+          onConfirm={onReset}
           style={rowButtonStyle}
         />
         <ActionButton
@@ -63,16 +62,6 @@ export function ChecklistFooter({
           style={rowButtonStyle}
         />
       </ButtonRow>
-      {isConfirmingReset && (
-        <ConfirmDialog
-          title="Clear these ticks?"
-          message="Your history stays as it is."
-          confirmLabel="Clear ticks"
-          isDestructive
-          onConfirm={confirmReset}
-          onCancel={() => setIsConfirmingReset(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { type Bank, BANK_TITLES } from '@/src/models/content';
+import { type Bank, BANK_TITLES } from '@/src/models/content/question';
 
 import { ChoiceChips } from '../controls/ChoiceChips';
 

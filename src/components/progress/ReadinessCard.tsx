@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import { type Bank, BANK_TITLES } from '@/src/models/content';
+import { type Bank, BANK_TITLES } from '@/src/models/content/question';
 import { type Readiness, REQUIRED_PASS_COUNT, REQUIRED_SEEN_PERCENT } from '@/src/models/revision/readiness';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import { getSourceLine } from '@/src/data/citations';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { useColors } from '@/src/themes/theme';
 
 import { SecondaryText } from '../layout/SecondaryText';

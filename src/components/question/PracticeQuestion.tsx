@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import type { MultipleChoiceQuestion } from '@/src/models/content';
+import type { MultipleChoiceQuestion } from '@/src/models/content/question';
 import { getSpokenExplanation, getSpokenQuestion } from '@/src/models/revision/spokenText';
 import { spacing } from '@/src/themes/spacing';
 

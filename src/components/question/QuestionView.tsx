@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
-import { type MultipleChoiceQuestion, OPTION_LETTERS } from '@/src/models/content';
+import { type MultipleChoiceQuestion, OPTION_LETTERS } from '@/src/models/content/question';
 import { spacing } from '@/src/themes/spacing';
 
 import { AnswerOption, type OptionStatus } from './AnswerOption';

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { PendingDraft } from '@/src/forms/records/recordDraft';
 import type { RecordValues } from '@/src/forms/records/recordValues';
@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from '@/src/models/logEntry';
 
 import { ActionButton } from '../controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ConfirmedActionButton } from '../controls/ConfirmedActionButton';
 import { StatusCard } from '../feedback/StatusCard';
 
 const TEXT_BY_KIND: Record<PendingDraft['kind'], { title: string; resumeLabel: string }> = {
@@ -30,35 +30,23 @@ function describeValues({ date, holding, field, products }: RecordValues): strin
 }
 
 export function DraftCard({ draft, kind, onResume, onDiscard }: DraftCardProps): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
   const { title, resumeLabel } = TEXT_BY_KIND[kind];
-
-  function confirmDiscard(): void {
-    setIsConfirming(false);
-    onDiscard();
-  }
-
   return (
     <StatusCard tone="warning" icon="pencil-outline" title={title} message={describeValues(draft.values)}>
       <ButtonRow>
-        <ActionButton
+        <ConfirmedActionButton
           label="Discard"
           variant="secondary"
-          onPress={() => setIsConfirming(true)}
+          dialog={{
+            title: 'Discard this draft?',
+            message: kind === 'edit' ? 'The saved record stays as it was.' : 'What you typed will be lost.',
+            confirmLabel: 'Discard draft',
+          }}
+          onConfirm={onDiscard}
           style={rowButtonStyle}
         />
         <ActionButton label={resumeLabel} onPress={onResume} style={rowButtonStyle} />
       </ButtonRow>
-      {isConfirming && (
-        <ConfirmDialog
-          title="Discard this draft?"
-          message={kind === 'edit' ? 'The saved record stays as it was.' : 'What you typed will be lost.'}
-          confirmLabel="Discard draft"
-          isDestructive
-          onConfirm={confirmDiscard}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </StatusCard>
   );
 }

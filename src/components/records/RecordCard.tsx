@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import { formatDate } from '@/src/models/dates';
-import { type ApplicationRecord, formatSite } from '@/src/models/records/applicationRecord';
+import {
+  type ApplicationRecord,
+  formatSite,
+  getMissingDetails,
+} from '@/src/models/records/applicationRecord';
 import { formatAmountText, getAreaText } from '@/src/models/records/recordAmounts';
-import { getMissingDetails } from '@/src/models/records/recordSummary';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 

@@ -2,24 +2,21 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import { getProductLabels, RECORD_LABELS } from '@/src/forms/records/recordLabels';
-import { formatDecimal } from '@/src/models/amounts';
+import { formatMeasurement } from '@/src/models/amounts';
 import { formatDate } from '@/src/models/dates';
 import {
   type ApplicationRecord,
   type AppliedProduct,
   formatSite,
+  getMissingDetails,
 } from '@/src/models/records/applicationRecord';
+import { formatJobDuration } from '@/src/models/records/jobDuration';
 import { formatAmountText, getAreaText, getDoseText, getTotalText } from '@/src/models/records/recordAmounts';
-import { formatJobDuration, getMissingDetails } from '@/src/models/records/recordSummary';
 
 import { StatusCard } from '../feedback/StatusCard';
 import { ValueList } from '../logs/ValueList';
 
 const PRODUCT_LABELS = getProductLabels(0);
-
-function formatRate(value: number | undefined, unit: string): string | undefined {
-  return value === undefined ? undefined : `${formatDecimal(value)} ${unit}`;
-}
 
 function ProductDetails({ product }: { product: AppliedProduct }): ReactElement {
   const { totalProduct, doseUnit, typedTotalUnit } = product;
@@ -67,12 +64,12 @@ export function RecordDetails({ record }: { record: ApplicationRecord }): ReactE
       ))}
       <ValueList
         rows={[
-          { label: RECORD_LABELS.waterVolLHa, value: formatRate(record.waterVolLHa, 'L/ha') },
+          { label: RECORD_LABELS.waterVolLHa, value: formatMeasurement(record.waterVolLHa, 'L/ha') },
           { label: RECORD_LABELS.operator, value: record.operator },
           { label: RECORD_LABELS.equipment, value: record.equipment },
           { label: RECORD_LABELS.buffer, value: record.buffer },
           { label: RECORD_LABELS.weather, value: record.weather },
-          { label: RECORD_LABELS.windSpeedKmh, value: formatRate(record.windSpeedKmh, 'km/h') },
+          { label: RECORD_LABELS.windSpeedKmh, value: formatMeasurement(record.windSpeedKmh, 'km/h') },
           { label: RECORD_LABELS.windDirection, value: record.windDirection },
           { label: RECORD_LABELS.jobReference, value: record.jobReference },
           { label: RECORD_LABELS.notes, value: record.notes },

@@ -6,7 +6,7 @@ import { getFieldLabels, RECORD_LABELS } from '@/src/forms/records/recordLabels'
 import { TREATED_AREA_RANGE, WIND_SPEED_RANGE } from '@/src/forms/records/recordRanges';
 import { BLANK_PRODUCT, type RecordValues } from '@/src/forms/records/recordValues';
 import { MAX_PRODUCT_COUNT } from '@/src/models/records/applicationRecord';
-import { formatJobDuration } from '@/src/models/records/recordSummary';
+import { formatJobDuration } from '@/src/models/records/jobDuration';
 
 import { ProductFields } from './ProductFields';
 import { WindDirectionField } from './WindDirectionField';

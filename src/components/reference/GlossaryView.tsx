@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native-paper';
 
-import { searchGlossary } from '@/src/models/glossarySearch';
-import type { GlossaryCard, GlossaryEntry } from '@/src/models/referenceCard';
+import { searchGlossary } from '@/src/models/content/glossarySearch';
+import type { GlossaryCard, GlossaryEntry } from '@/src/models/content/referenceCard';
 import { formatCount } from '@/src/utils/formatCount';
 
 import { SourcesSection } from './SourcesSection';

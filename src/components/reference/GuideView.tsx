@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { GuideCard } from '@/src/models/referenceCard';
+import type { GuideCard } from '@/src/models/content/referenceCard';
 
 import { BlockList } from './blocks/BlockList';
 import { SectionPicker } from './SectionPicker';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ReferenceSection } from '@/src/models/referenceCard';
+import type { ReferenceSection } from '@/src/models/content/referenceCard';
 
 import { BlockList } from './blocks/BlockList';
 import { ChoiceChips } from '../controls/ChoiceChips';

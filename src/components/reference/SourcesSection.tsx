@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getSourceLine } from '@/src/data/citations';
-import { FOLLOW_LABEL_NOTICE } from '@/src/models/notices';
-import type { ReferenceCitation } from '@/src/models/referenceCard';
+import { FOLLOW_LABEL_NOTICE } from '@/src/models/content/notices';
+import type { ReferenceCitation } from '@/src/models/content/referenceCard';
 import { groupItems } from '@/src/utils/groupItems';
 
 import { StatusCard } from '../feedback/StatusCard';

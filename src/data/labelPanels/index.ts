@@ -1,4 +1,4 @@
-import type { LabelPanel } from '@/src/models/labelPanel';
+import type { LabelPanel } from '@/src/models/content/labelPanel';
 
 import label01 from './label-01.json';
 import label02 from './label-02.json';

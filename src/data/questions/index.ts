@@ -1,4 +1,4 @@
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 import pa1Topic01 from './pa1-01.json';
 import pa1Topic02 from './pa1-02.json';

@@ -1,4 +1,4 @@
-import type { ReferenceCard } from '@/src/models/referenceCard';
+import type { ReferenceCard } from '@/src/models/content/referenceCard';
 
 import bufferZones from './buffer-zones.json';
 import disposal from './disposal.json';

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import {
   createNumberRule,
   createOptionalNumberRule,
-  createOptionalQuantityRule,
+  createOptionalUnconvertedQuantityRule,
   createQuantityRule,
   createUnconvertedQuantityRule,
   toNumberText,
@@ -59,12 +59,12 @@ describe('createQuantityRule', () => {
   });
 });
 
-describe('createOptionalQuantityRule', () => {
+describe('createOptionalUnconvertedQuantityRule', () => {
   it.each([
     ['', undefined],
-    ['500', { value: 0.05, unit: 'ha' }],
+    ['500', { value: 500, unit: 'm²' }],
   ])('reads "%s" m² as %j', (text, expected) => {
-    expect(createOptionalQuantityRule(AREA_RANGE).parse({ text, unit: 'm²' })).toEqual(expected);
+    expect(createOptionalUnconvertedQuantityRule(AREA_RANGE).parse({ text, unit: 'm²' })).toEqual(expected);
   });
 });
 

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useStores } from '@/src/contexts/StoresContext';
 import { type BackupLoadResult, loadBackupStores } from '@/src/stores/backup/loadBackupStores';
-import type { LoadableState } from '@/src/stores/storage/loadStatus';
+import type { LoadableState } from '@/src/stores/storage/loadableState';
 
 /** Loads every store that a backup holds, and returns their combined load state. */
 export function useBackupStores(): LoadableState & { unreadablePageCount: number } {

@@ -7,6 +7,7 @@ import { PDF_PAGE_SIZE } from '@/src/models/export/pdf/pageLayout';
 import { buildRecordsHtml } from '@/src/models/export/pdf/recordsHtml';
 import { buildRecordsCsv } from '@/src/models/export/recordsCsv';
 import type { RecordSelection } from '@/src/models/export/recordSelection';
+import { waitForPaint } from '@/src/utils/waitForPaint';
 
 import { useAsyncAction } from '../useAsyncAction';
 
@@ -21,11 +22,6 @@ interface RecordExport {
   pendingFormat: ExportFormat | null;
 }
 
-/** A frame callback runs before its frame is painted, so this waits for the second one. */
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(() => resolve())));
-}
-
 /** `onAccessDenied` is called if the user cannot export CSV at the time of the export. */
 export function useRecordExport(onAccessDenied: () => void): RecordExport {
   const { fileSystem } = useServices();
@@ -35,7 +31,6 @@ export function useRecordExport(onAccessDenied: () => void): RecordExport {
   const { runAction, isPending } = useAsyncAction(
     async (format: ExportFormat, selection: RecordSelection) => {
       setRequestedFormat(format);
-      // Building the file blocks the JavaScript thread, so the spinner has to be on screen first.
       await waitForPaint();
 
       const isPro = entitlement.getState().getIsPro();

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useStores } from '@/src/contexts/StoresContext';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { createId } from '@/src/utils/createId';
 
 import { useShowMessage } from '../useShowMessage';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { getUnlockedQuestions } from '@/src/data/questionBank';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 
 import { useIsPro } from '../useIsPro';
 import { useRouteBanks } from '../useStudyRoute';

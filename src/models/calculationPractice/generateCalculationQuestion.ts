@@ -1,7 +1,6 @@
 import { type GetRandom, shuffleItems } from '@/src/utils/random';
 
 import { type CalculatorId, formatAmount } from '../calculators';
-import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content';
 import { createProductForAreaProblem, createWaterForAreaProblem } from './areaProblems';
 import {
   createApplicationVolumeProblem,
@@ -10,6 +9,7 @@ import {
 } from './calibrationProblems';
 import { pickInteger, type Problem } from './problem';
 import { createProductPerTankProblem, createTankMixProblem } from './tankProblems';
+import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content/question';
 
 const WRONG_OPTION_COUNT = OPTION_LETTERS.length - 1;
 

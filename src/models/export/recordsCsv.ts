@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
-import { getTotalHours } from './totalHours';
 import { formatDecimal } from '../amounts';
 import { type ApplicationRecord, type AppliedProduct, compareRecords } from '../records/applicationRecord';
+import { getTotalHours } from '../records/jobDuration';
 
 /** Without it, Excel reads the file in the system code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,7 +1,7 @@
 import { groupItems } from '@/src/utils/groupItems';
 import { type GetRandom, shuffleItems } from '@/src/utils/random';
 
-import type { Question } from '../content';
+import type { Question } from '../content/question';
 
 /**
  * Draws `drawCount` distinct questions from `pool` in random order. Each topic's share is proportional to

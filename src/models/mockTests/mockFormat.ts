@@ -1,5 +1,5 @@
-import type { Bank } from '../content';
 import type { MockTest } from './mockTest';
+import type { Bank } from '../content/question';
 
 interface MockFormat {
   questionCount: number;

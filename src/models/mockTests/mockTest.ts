@@ -5,40 +5,40 @@ import { z } from 'zod';
 import { clampNumber } from '@/src/utils/clampNumber';
 import { compareStrings } from '@/src/utils/compareStrings';
 
-import { type Bank, BANKS } from '../content';
+import { type Bank, BANKS } from '../content/question';
 import { instantSchema } from '../dates';
 import { idSchema } from '../entity';
 import { optionIndexSchema } from '../revision/attempt';
 
 const MAX_QUESTION_COUNT = 60;
 
-const commonFieldsSchema = z.object({
-  id: idSchema,
-  bank: z.enum(BANKS),
-  questionIds: z.array(idSchema).min(1).max(MAX_QUESTION_COUNT),
-  /** `null` for an unanswered question. */
-  answers: z.array(optionIndexSchema.nullable()),
-  flagged: z.array(z.boolean()),
-  startedAt: instantSchema,
-  durationSec: z.int().positive(),
-  updatedAt: instantSchema,
-});
+const commonFieldsSchema = z
+  .object({
+    id: idSchema,
+    bank: z.enum(BANKS),
+    questionIds: z.array(idSchema).min(1).max(MAX_QUESTION_COUNT),
+    /** `null` for an unanswered question. */
+    answers: z.array(optionIndexSchema.nullable()),
+    flagged: z.array(z.boolean()),
+    startedAt: instantSchema,
+    durationSec: z.int().positive(),
+    updatedAt: instantSchema,
+  })
+  .refine(
+    ({ questionIds, answers, flagged }) =>
+      answers.length === questionIds.length && flagged.length === questionIds.length,
+    { path: ['answers'], error: 'answers and flagged must have the same length as questionIds' },
+  );
 
-const runningMockTestSchema = commonFieldsSchema.extend({ state: z.literal('running') });
+const runningMockTestSchema = commonFieldsSchema.safeExtend({ state: z.literal('running') });
 
-export const finishedMockTestSchema = commonFieldsSchema.extend({
+export const finishedMockTestSchema = commonFieldsSchema.safeExtend({
   state: z.enum(['submitted', 'expired']),
   score: z.int().nonnegative(),
   passed: z.boolean(),
 });
 
-export const mockTestSchema = z
-  .discriminatedUnion('state', [runningMockTestSchema, finishedMockTestSchema])
-  .refine(
-    ({ questionIds, answers, flagged }) =>
-      answers.length === questionIds.length && flagged.length === questionIds.length,
-    'answers and flagged must have the same length as questionIds',
-  );
+export const mockTestSchema = z.discriminatedUnion('state', [runningMockTestSchema, finishedMockTestSchema]);
 
 export type RunningMockTest = z.infer<typeof runningMockTestSchema>;
 export type FinishedMockTest = z.infer<typeof finishedMockTestSchema>;

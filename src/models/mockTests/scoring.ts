@@ -2,7 +2,6 @@ import { min } from 'date-fns/min';
 
 import { groupItems } from '@/src/utils/groupItems';
 
-import type { Question } from '../content';
 import { MOCK_FORMATS } from './mockFormat';
 import {
   type FinishedMockTest,
@@ -11,6 +10,7 @@ import {
   type MockTest,
   type RunningMockTest,
 } from './mockTest';
+import type { Question } from '../content/question';
 import { type Attempt, createAttempt } from '../revision/attempt';
 import { calculatePercent } from '../revision/progress';
 

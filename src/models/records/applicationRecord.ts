@@ -64,6 +64,11 @@ export function formatSite(record: ApplicationRecord): string {
   return [record.holding, record.field].filter(Boolean).join(', ');
 }
 
+/** Returns what `record` lacks to be complete, in the user's words. A record can be saved without these. */
+export function getMissingDetails(record: ApplicationRecord): string[] {
+  return [...(formatSite(record) ? [] : ['site']), ...(record.crop ? [] : ['crop'])];
+}
+
 /** Orders records by date, then start time, then creation time. */
 export function compareRecords(first: ApplicationRecord, second: ApplicationRecord): number {
   return (

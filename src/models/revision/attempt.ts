@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Bank, Question } from '../content';
+import type { Bank, Question } from '../content/question';
 import { instantSchema } from '../dates';
 import { idSchema } from '../entity';
 import type { StudyRoute } from '../profile';

@@ -1,11 +1,11 @@
 import { groupItems } from '@/src/utils/groupItems';
 
-import type { Question } from '../content';
 import type { Attempt } from './attempt';
 import { getDaysLeft, type StudyState } from './dailyTarget';
 import { getDueDate } from './dueDate';
 import { calculateProgress, indexLatestAttempts, type LatestAttempts } from './progress';
 import { selectMissedQuestions } from './questionOrder';
+import type { Question } from '../content/question';
 
 const DAILY_SET_SIZE = 10;
 

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 import { z } from 'zod';
 
-import type { Question } from '../content';
+import type { Question } from '../content/question';
 import { calendarDateSchema } from '../dates';
 import { type Attempt, progressGroupSchema } from './attempt';
 

@@ -1,5 +1,5 @@
-import type { Question } from '../content';
 import type { Attempt } from './attempt';
+import type { Question } from '../content/question';
 
 /** The latest attempt at each question, by question id. */
 export type LatestAttempts = ReadonlyMap<string, Attempt>;

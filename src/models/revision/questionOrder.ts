@@ -1,7 +1,7 @@
 import { compareStrings } from '@/src/utils/compareStrings';
 
-import type { Question } from '../content';
 import type { LatestAttempts } from './progress';
+import type { Question } from '../content/question';
 
 /** Returns unanswered questions first, then the rest from least to most recently answered. */
 export function sortForPractice(questions: readonly Question[], latestAttempts: LatestAttempts): Question[] {

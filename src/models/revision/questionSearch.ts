@@ -1,6 +1,6 @@
 import { createSearchMatcher, normaliseSearchText } from '@/src/utils/textSearch';
 
-import type { Question } from '../content';
+import type { Question } from '../content/question';
 
 /** Indexes `questions` by stem, correct option and explanation. A blank query matches nothing. */
 export function createQuestionSearch(questions: readonly Question[]): (query: string) => Question[] {

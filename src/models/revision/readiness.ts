@@ -1,6 +1,6 @@
-import type { Bank, Question } from '../content';
 import { calculatePercent, calculateProgress, type LatestAttempts } from './progress';
 import { getWeakTopics, type WeakTopic } from './weakTopics';
+import type { Bank, Question } from '../content/question';
 import { type MockTest, selectFinishedMockTests } from '../mockTests/mockTest';
 
 export const REQUIRED_SEEN_PERCENT = 80;

@@ -1,4 +1,4 @@
-import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content';
+import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content/question';
 
 /** Every plural is the singular plus "s". */
 const UNIT_NAMES: Record<string, string> = {

@@ -1,7 +1,7 @@
 import { groupItems } from '@/src/utils/groupItems';
 
-import type { Bank, Question } from '../content';
 import { calculateProgress, type LatestAttempts, type Progress } from './progress';
+import type { Bank, Question } from '../content/question';
 import { getPassPercent } from '../mockTests/mockFormat';
 
 /** A topic with fewer answered questions is never reported as weak. */

@@ -1,7 +1,7 @@
 import { type BillingOutcome, FakeBilling } from '@/dev/FakeBilling';
 import { FakeClock } from '@/dev/FakeClock';
 import { MemoryStorage } from '@/dev/MemoryStorage';
-import { buildStorageEntries, type StoredData } from '@/dev/buildStorageEntries';
+import { buildStorageEntries, type StoredData } from '@/dev/sampleData/buildStorageEntries';
 import { buildSubscriberData } from '@/dev/sampleData/subscription';
 import { ENTITLEMENT_KEY } from '@/src/models/entitlement';
 

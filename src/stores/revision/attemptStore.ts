@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getTopic } from '@/src/data/questionBank';
-import type { Question } from '@/src/models/content';
+import type { Question } from '@/src/models/content/question';
 import { type Attempt, attemptSchema, createAttempt } from '@/src/models/revision/attempt';
 
 import { type CollectionState, createCollectionSlice } from '../storage/collectionSlice';

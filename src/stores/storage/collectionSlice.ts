@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Entity } from '@/src/models/entity';
 import { createTaskQueue } from '@/src/utils/createTaskQueue';
 
-import type { LoadableState } from './loadStatus';
+import type { LoadableState } from './loadableState';
 import type { PagedCollection } from './PagedCollection';
 
 /** Each write action awaits the load, writes, then sets state. It rejects if the load or the write fails. */

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStorage } from '@/src/services/storage';
 import { createTaskQueue } from '@/src/utils/createTaskQueue';
 
-import type { LoadableState } from './loadStatus';
+import type { LoadableState } from './loadableState';
 
 /** Each write action awaits the load, writes, then sets state. It rejects if the load or the write fails. */
 export interface ValueState<Value> extends LoadableState {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { ReferenceBlock } from '@/src/models/referenceCard';
+import type { ReferenceBlock } from '@/src/models/content/referenceCard';
 import { spacing } from '@/src/themes/spacing';
 
 import { CallButton } from './CallButton';

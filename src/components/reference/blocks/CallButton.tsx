@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
-import type { PhoneContact } from '@/src/models/referenceCard';
+import type { PhoneContact } from '@/src/models/content/referenceCard';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Svg } from 'react-native-svg';
 
-import type { DiagramId } from '@/src/models/referenceCard';
+import type { DiagramId } from '@/src/models/content/referenceCard';
 
 import { SurfaceCard } from '../../layout/SurfaceCard';
 import { BufferZoneDiagram, KnapsackBufferDiagram } from '../diagrams/BufferDiagrams';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import type { LegendItem } from '@/src/models/referenceCard';
+import type { LegendItem } from '@/src/models/content/referenceCard';
 
 import { GroupRow, RowGroup } from './RowGroup';
 import { SymbolImage } from './SymbolImage';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
-import type { ListMarker } from '@/src/models/referenceCard';
+import type { ListMarker } from '@/src/models/content/referenceCard';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 

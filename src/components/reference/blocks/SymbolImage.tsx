@@ -4,7 +4,7 @@ import { Icon } from 'react-native-paper';
 import { Path, Svg, SvgXml } from 'react-native-svg';
 
 import { getPictogram } from '@/src/data/pictograms';
-import type { LegendSymbol, SprayPattern } from '@/src/models/referenceCard';
+import type { LegendSymbol, SprayPattern } from '@/src/models/content/referenceCard';
 import { getToneColors } from '@/src/themes/colors';
 import { nozzleColors } from '@/src/themes/nozzleColors';
 import { sizes } from '@/src/themes/spacing';

@@ -18,6 +18,7 @@ describe('parseBackup', () => {
   });
 
   const [record] = backup.collections.applicationRecords;
+  const [mockTest] = backup.collections.mockTests;
 
   it.each([
     ['a truncated file', text.slice(0, -20), 'cut short'],
@@ -29,6 +30,11 @@ describe('parseBackup', () => {
       'an invalid field',
       replaceCollections({ applicationRecords: [record, { ...record, date: '2027-02-30' }] }),
       '“date” in application record 2',
+    ],
+    [
+      'a mock with too few answers',
+      replaceCollections({ mockTests: [{ ...mockTest, answers: [] }] }),
+      '“answers” in mock result 1',
     ],
     ['an entry that is not an object', replaceCollections({ attempts: [null] }), 'revision answer 1'],
     ['a missing collection', replaceCollections({ cpdEntries: undefined }), '“collections.cpdEntries”'],

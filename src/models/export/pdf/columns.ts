@@ -1,7 +1,7 @@
 import { type BaseUnit, convertToDisplayUnit, formatDecimal } from '../../amounts';
 import { formatDate } from '../../dates';
 import { type ApplicationRecord, type AppliedProduct, formatSite } from '../../records/applicationRecord';
-import { formatJobDuration } from '../../records/recordSummary';
+import { formatJobDuration } from '../../records/jobDuration';
 
 /** The most digits that fit on one line of an amount column. A wrapped number reads as two numbers. */
 const MAX_SIGNIFICANT_DIGITS = 7;

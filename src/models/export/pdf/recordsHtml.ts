@@ -3,7 +3,7 @@ import { formatCount } from '@/src/utils/formatCount';
 import { PDF_COLUMNS } from './columns';
 import { paginateRecords, type RecordLayout, type TableCell } from './pagination';
 import { STYLE_SHEET } from './styleSheet';
-import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '../../notices';
+import { FOLLOW_LABEL_NOTICE, INDEPENDENCE_NOTICE } from '../../content/notices';
 import { compareRecords } from '../../records/applicationRecord';
 import type { RecordSelection } from '../recordSelection';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createSeededRandom } from '@/dev/createSeededRandom';
+import { createSeededRandom } from '@/dev/sampleData/createSeededRandom';
 
 import { drawQuestions } from '../drawQuestions';
 

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addSeconds } from 'date-fns/addSeconds';
 
-import { createSeededRandom } from '@/dev/createSeededRandom';
 import { buildAttempt } from '@/dev/sampleData/attempts';
+import { createSeededRandom } from '@/dev/sampleData/createSeededRandom';
 import { SAMPLE_NOW } from '@/dev/sampleData/user';
 import { getBankQuestions } from '@/src/data/questionBank';
 

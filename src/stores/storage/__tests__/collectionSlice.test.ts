@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { buildStorageEntries } from '@/dev/buildStorageEntries';
 import { MemoryStorage } from '@/dev/MemoryStorage';
+import { buildStorageEntries } from '@/dev/sampleData/buildStorageEntries';
 
 import { createCollectionSlice } from '../collectionSlice';
 import { PagedCollection } from '../PagedCollection';

@@ -1,5 +1,5 @@
 import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
-import { FICTIONAL_PRODUCTS_NOTICE } from '@/src/models/notices';
+import { FICTIONAL_PRODUCTS_NOTICE } from '@/src/models/content/notices';
 import type { ApplicationRecord } from '@/src/models/records/applicationRecord';
 
 import { selectRecordsInRange, selectSingleRecord } from '../../recordSelection';

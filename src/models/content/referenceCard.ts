@@ -1,8 +1,8 @@
 import type { Tone } from '@/src/themes/colors';
 import type { NozzleColor } from '@/src/themes/nozzleColors';
 
-import type { Citation } from './content';
 import type { PictogramId } from './pictogram';
+import type { Citation } from './question';
 
 export const LIST_MARKERS = ['number', 'tick', 'cross'] as const;
 export const DIAGRAM_IDS = ['bufferZone', 'knapsackBuffer', 'store', 'tripleRinse'] as const;

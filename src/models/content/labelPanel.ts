@@ -1,5 +1,5 @@
-import type { Bank } from './content';
 import type { PictogramId } from './pictogram';
+import type { Bank } from './question';
 
 export const FICTIONAL_LABEL_NOTICE = 'Fictional label for training';
 

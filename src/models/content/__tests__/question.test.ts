@@ -1,4 +1,4 @@
-import { formatSourceLine } from '../content';
+import { formatSourceLine } from '../question';
 
 describe('formatSourceLine', () => {
   it.each([

@@ -1,6 +1,6 @@
 import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
 
-import { formatJobDuration, getMissingDetails } from '../recordSummary';
+import { getMissingDetails } from '../applicationRecord';
 
 describe('getMissingDetails', () => {
   it.each([
@@ -9,17 +9,5 @@ describe('getMissingDetails', () => {
     ['no crop', { crop: undefined }, ['crop']],
   ])('handles a record with %s', (_, overrides, expected) => {
     expect(getMissingDetails(buildApplicationRecord(overrides))).toEqual(expected);
-  });
-});
-
-describe('formatJobDuration', () => {
-  it.each([
-    ['08:00', '08:45', '45 min'],
-    ['08:00', '10:00', '2 h'],
-    ['08:50', '10:10', '1 h 20 min'],
-    ['08:00', '08:00', undefined],
-    ['', '08:00', undefined],
-  ])('formats "%s" to "%s" as %s', (startTime, endTime, expected) => {
-    expect(formatJobDuration(startTime, endTime)).toBe(expected);
   });
 });

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
 
-import { useRootNavigation } from '../navigation/rootStack';
+import { useRootNavigation } from './rootStack';
 
 /** While `isActive`, asks before Back or the back swipe closes the screen. */
 export function LeaveGuard({ isActive }: { isActive: boolean }): ReactElement | null {
@@ -13,7 +13,8 @@ export function LeaveGuard({ isActive }: { isActive: boolean }): ReactElement | 
   return (
     blockedAction && (
       <ConfirmDialog
-        title="Leave without saving?"
+        title="Discard your changes?"
+        message="They have not been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

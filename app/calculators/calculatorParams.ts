@@ -1,6 +1,0 @@
-import type { CalculatorId } from '@/src/models/calculators';
-
-export type CalculatorParamList = {
-  CalculatorList: undefined;
-  Calculator: { calculatorId: CalculatorId };
-};
