@@ -5,7 +5,7 @@ import {
   productIdSchema,
   type Verification,
 } from '@/src/models/entitlement';
-import type { Product } from '@/src/models/product';
+import type { SubscriptionProduct } from '@/src/models/subscriptionProduct';
 import type { Billing, ProductsResult, PurchaseResult, RestoreResult } from '@/src/services/billing/billing';
 import type { Clock } from '@/src/services/clock';
 import type { KeyValueStorage } from '@/src/services/storage';
@@ -27,7 +27,7 @@ export type BillingOutcome = z.infer<typeof billingOutcomeSchema>;
 export const FAKE_PURCHASE_KEY = 'fakeBillingPurchase';
 export const FAKE_TIMEOUT_MS = 15_000;
 
-const PRODUCTS: Product[] = [
+const PRODUCTS: SubscriptionProduct[] = [
   { id: 'full_monthly', displayPrice: '£4.99', period: { count: 1, unit: 'month' } },
   { id: 'full_yearly', displayPrice: '£29.99', period: { count: 1, unit: 'year' } },
 ];

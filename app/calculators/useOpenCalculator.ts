@@ -9,10 +9,10 @@ import { useFeatureGate } from '../navigation/useFeatureGate';
 export function useOpenCalculator(): (calculatorId: CalculatorId, prefill?: CalculatorPrefill) => void {
   const navigation = useRootNavigation();
   const { calculatorInputs } = useStores();
-  const { openIfUnlocked } = useFeatureGate('calculators');
+  const { openScreenIfUnlocked } = useFeatureGate('calculators');
 
   return (calculatorId, prefill = {}) =>
-    openIfUnlocked(() => {
+    openScreenIfUnlocked(() => {
       calculatorInputs.getState().updateInputs(calculatorId, toPrefillValues(prefill));
       navigation.navigate('Calculator', { calculatorId });
     });

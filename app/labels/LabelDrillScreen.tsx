@@ -9,7 +9,7 @@ import type { Question } from '@/src/models/content/question';
 
 import { ReadAsTextButton } from './ReadAsTextButton';
 import type { ScreenProps } from '../navigation/rootStack';
-import { PracticeRounds } from '../practice/PracticeRounds';
+import { PracticeFlow } from '../practice/PracticeFlow';
 
 /** In dp at a font scale of 1. A smaller window cannot fit both the label and a question. */
 const MIN_SPLIT_VIEW_HEIGHT = 680;
@@ -33,7 +33,7 @@ export function LabelDrillScreen({ route, navigation }: ScreenProps<'LabelDrill'
   }
 
   return (
-    <PracticeRounds
+    <PracticeFlow
       questions={getPanelQuestions(labelPanelId)}
       renderPinnedLabel={isSplitView ? renderPinnedLabel : undefined}
     />

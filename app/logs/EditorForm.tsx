@@ -57,7 +57,7 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
       navigation.navigate('Paywall');
     }
   }
-  const submission = useAsyncAction(() => form.handleSubmit(saveValues)());
+  const submitAction = useAsyncAction(() => form.handleSubmit(saveValues)());
 
   return (
     <FormProvider {...form}>
@@ -67,8 +67,8 @@ export function EditorForm<Input extends FieldValues, Output extends FieldValues
           <ActionButton
             label="Save"
             icon="content-save-outline"
-            isLoading={submission.isPending}
-            onPress={submission.runAction}
+            isLoading={submitAction.isPending}
+            onPress={submitAction.runAction}
           />
         }
       >

@@ -29,7 +29,7 @@ export function EntryDetails<Entry extends LogEntry>({
   const navigation = useRootNavigation();
   const showMessage = useShowMessage();
   const entry = useLogEntry(store, entryId);
-  const deletion = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await store.getState().deleteItem(entryId);
     showMessage('Entry deleted');
   }, 'Could not delete the entry. Try again.');
@@ -51,19 +51,19 @@ export function EntryDetails<Entry extends LogEntry>({
             label="Delete"
             icon="delete-outline"
             variant="destructive"
-            isLoading={deletion.isPending}
+            isLoading={deleteAction.isPending}
             dialog={{
               title: 'Delete this entry?',
               message: 'This cannot be undone.',
               confirmLabel: 'Delete entry',
             }}
-            onConfirm={deletion.runAction}
+            onConfirm={deleteAction.runAction}
             style={rowButtonStyle}
           />
           <ActionButton
             label="Edit"
             icon="pencil-outline"
-            isDisabled={deletion.isPending}
+            isDisabled={deleteAction.isPending}
             onPress={onEdit}
             style={rowButtonStyle}
           />

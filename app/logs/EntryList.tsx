@@ -2,10 +2,10 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { EmptyState } from '@/src/components/feedback/EmptyState';
+import { FreeLimitNotice } from '@/src/components/feedback/FreeLimitNotice';
 import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
 import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
 import { ListScreen } from '@/src/components/layout/ListScreen';
-import { FreeLimitNotice } from '@/src/components/logs/FreeLimitNotice';
 import { useIsPro } from '@/src/hooks/useIsPro';
 import { useLoadedStore } from '@/src/hooks/useLoadedStore';
 import { canAddEntry, FREE_ENTRY_LIMITS, type LimitedLog } from '@/src/models/access';
@@ -43,7 +43,7 @@ export function EntryList<Entry extends LogEntry>({
 }: EntryListProps<Entry>): ReactElement {
   const isPro = useIsPro();
   const collection = useLoadedStore(store);
-  const openIfAllowed = useEntryGate(log, store);
+  const openEditorIfAllowed = useEntryGate(log, store);
   const entries = useMemo(() => sortEntriesNewestFirst(collection.items), [collection.items]);
 
   return (
@@ -68,7 +68,7 @@ export function EntryList<Entry extends LogEntry>({
           <ActionButton
             label={addLabel}
             icon={canAddEntry(log, entries.length, isPro) ? 'plus' : 'lock-outline'}
-            onPress={() => openIfAllowed(onAdd)}
+            onPress={() => openEditorIfAllowed(onAdd)}
           />
         }
       />

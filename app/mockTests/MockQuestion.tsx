@@ -30,7 +30,7 @@ export function MockQuestion({ mockTest, questionIndex, onChange }: MockQuestion
       <QuestionView
         question={question}
         chosenIndex={mockTest.answers[questionIndex]}
-        isMarked={false}
+        isAnswerRevealed={false}
         onChoose={(chosenIndex) => onChange({ questionIndex, chosenIndex })}
       />
       <ButtonRow>

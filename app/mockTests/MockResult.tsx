@@ -18,7 +18,7 @@ import {
   MOCK_FORMATS,
 } from '@/src/models/mockTests/mockFormat';
 import type { FinishedMockTest } from '@/src/models/mockTests/mockTest';
-import { calculateTopicScores, markAnswers } from '@/src/models/mockTests/scoring';
+import { calculateTopicScores, scoreAnswers } from '@/src/models/mockTests/scoring';
 import { calculatePercent } from '@/src/models/revision/progress';
 
 import { ReviewRow } from './ReviewRow';
@@ -57,24 +57,24 @@ function ScoreCard({ mockTest }: { mockTest: FinishedMockTest }): ReactElement {
 export function MockResult({ mockTest }: { mockTest: FinishedMockTest }): ReactElement {
   const navigation = useRootNavigation();
   const [filter, setFilter] = useState<(typeof REVIEW_FILTERS)[number]>('All');
-  const markedAnswers = markAnswers(mockTest, findQuestion);
+  const scoredAnswers = scoreAnswers(mockTest, findQuestion);
   const answersByFilter = {
-    All: markedAnswers,
-    Wrong: markedAnswers.filter(({ question, isCorrect }) => question && !isCorrect),
-    Flagged: markedAnswers.filter(({ isFlagged }) => isFlagged),
+    All: scoredAnswers,
+    Wrong: scoredAnswers.filter(({ question, isCorrect }) => question && !isCorrect),
+    Flagged: scoredAnswers.filter(({ isFlagged }) => isFlagged),
   };
 
   return (
     <ListScreen
       items={answersByFilter[filter]}
       getKey={({ questionNumber }) => String(questionNumber)}
-      renderItem={(markedAnswer) => <ReviewRow markedAnswer={markedAnswer} />}
+      renderItem={(scoredAnswer) => <ReviewRow scoredAnswer={scoredAnswer} />}
       header={
         <>
           <ScoreCard mockTest={mockTest} />
           <Section title="Topics, weakest first">
             <TopicScoreBars
-              topicScores={calculateTopicScores(markedAnswers)}
+              topicScores={calculateTopicScores(scoredAnswers)}
               passPercent={getPassPercent(mockTest.bank)}
             />
           </Section>

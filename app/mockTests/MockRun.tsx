@@ -33,25 +33,25 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
   const { mockTest, saveChange } = useMockTestChanges(storedMockTest);
   // A resumed test opens at its first unanswered question.
   const [questionIndex, setQuestionIndex] = useState(() => Math.max(0, mockTest.answers.indexOf(null)));
-  const [openDialog, setOpenDialog] = useState<'grid' | 'submit' | null>(null);
+  const [activeDialog, setActiveDialog] = useState<'grid' | 'submit' | null>(null);
   const questionCount = mockTest.questionIds.length;
   const unansweredCount = countUnansweredQuestions(mockTest);
 
   const { runAction: submitMockTest } = useAsyncAction(() => {
-    setOpenDialog(null);
+    setActiveDialog(null);
     return mockTests.getState().finishMockTest(mockTest.id);
   });
 
   function showQuestion(index: number): void {
     setQuestionIndex(index);
-    setOpenDialog(null);
+    setActiveDialog(null);
   }
 
   const finishButton = (
     <ActionButton
       label="Finish"
       icon="check"
-      onPress={() => setOpenDialog('submit')}
+      onPress={() => setActiveDialog('submit')}
       style={rowButtonStyle}
     />
   );
@@ -83,7 +83,7 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
         <IconActionButton
           icon="view-grid-outline"
           label="All questions"
-          onPress={() => setOpenDialog('grid')}
+          onPress={() => setActiveDialog('grid')}
         />
       </View>
       <ScrollScreen
@@ -104,31 +104,31 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
       >
         <MockQuestion mockTest={mockTest} questionIndex={questionIndex} onChange={saveChange} />
       </ScrollScreen>
-      {openDialog === 'grid' && (
+      {activeDialog === 'grid' && (
         <ModalDialog
           title={`${unansweredCount} unanswered, ${mockTest.flagged.filter(Boolean).length} flagged`}
-          onDismiss={() => setOpenDialog(null)}
+          onDismiss={() => setActiveDialog(null)}
         >
           <QuestionGrid mockTest={mockTest} onSelect={showQuestion} />
           <ButtonRow>
             <ActionButton
               label="Close"
               variant="secondary"
-              onPress={() => setOpenDialog(null)}
+              onPress={() => setActiveDialog(null)}
               style={rowButtonStyle}
             />
             {finishButton}
           </ButtonRow>
         </ModalDialog>
       )}
-      {openDialog === 'submit' && (
+      {activeDialog === 'submit' && (
         <ConfirmDialog
           title="Submit your answers?"
           message={getSubmitMessage(unansweredCount)}
           confirmLabel="Submit"
           cancelLabel="Keep going"
           onConfirm={submitMockTest}
-          onCancel={() => setOpenDialog(null)}
+          onCancel={() => setActiveDialog(null)}
         />
       )}
     </>

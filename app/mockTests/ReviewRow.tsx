@@ -6,22 +6,22 @@ import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
 import { AnswerSummary } from '@/src/components/question/AnswerSummary';
 import { canOpenQuestion } from '@/src/data/questionBank';
 import { useIsPro } from '@/src/hooks/useIsPro';
-import type { MarkedAnswer } from '@/src/models/mockTests/scoring';
+import type { ScoredAnswer } from '@/src/models/mockTests/scoring';
 import { useColors } from '@/src/themes/theme';
 
 import { LabelPreview } from '../labels/LabelPreview';
 import { useRootNavigation } from '../navigation/rootStack';
 
-function formatHeading({ questionNumber, chosenIndex, isCorrect, isFlagged }: MarkedAnswer): string {
+function formatHeading({ questionNumber, chosenIndex, isCorrect, isFlagged }: ScoredAnswer): string {
   const mark = isCorrect ? 'Correct' : 'Incorrect';
   return `${questionNumber}. ${chosenIndex === null ? 'Not answered' : mark}${isFlagged ? ' · Flagged' : ''}`;
 }
 
-export function ReviewRow({ markedAnswer }: { markedAnswer: MarkedAnswer }): ReactElement {
+export function ReviewRow({ scoredAnswer }: { scoredAnswer: ScoredAnswer }): ReactElement {
   const colors = useColors();
   const navigation = useRootNavigation();
   const isPro = useIsPro();
-  const { question, questionNumber, chosenIndex, isCorrect } = markedAnswer;
+  const { question, questionNumber, chosenIndex, isCorrect } = scoredAnswer;
 
   if (!question) {
     return (
@@ -35,7 +35,7 @@ export function ReviewRow({ markedAnswer }: { markedAnswer: MarkedAnswer }): Rea
   if (!canOpenQuestion(question, isPro)) {
     return (
       <ListRow
-        title={formatHeading(markedAnswer)}
+        title={formatHeading(scoredAnswer)}
         description="This question is in the full version"
         isLocked
         onPress={() => navigation.navigate('Paywall')}
@@ -48,7 +48,7 @@ export function ReviewRow({ markedAnswer }: { markedAnswer: MarkedAnswer }): Rea
         icon={isCorrect ? 'check-circle' : 'close-circle'}
         color={isCorrect ? colors.success : colors.error}
       >
-        {formatHeading(markedAnswer)}
+        {formatHeading(scoredAnswer)}
       </IconText>
       <AnswerSummary question={question} chosenIndex={chosenIndex} />
       <LabelPreview question={question} />

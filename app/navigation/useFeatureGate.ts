@@ -6,7 +6,7 @@ import { useRootNavigation } from './rootStack';
 interface FeatureGate {
   isLocked: boolean;
   /** Calls `openScreen`, or opens the Paywall if the feature is locked. */
-  openIfUnlocked: (openScreen: () => void) => void;
+  openScreenIfUnlocked: (openScreen: () => void) => void;
 }
 
 /** Every control that leads to a paid screen goes through this gate. */
@@ -15,6 +15,6 @@ export function useFeatureGate(feature: Feature): FeatureGate {
   const isLocked = !canUseFeature(feature, useIsPro());
   return {
     isLocked,
-    openIfUnlocked: (openScreen) => (isLocked ? navigation.navigate('Paywall') : openScreen()),
+    openScreenIfUnlocked: (openScreen) => (isLocked ? navigation.navigate('Paywall') : openScreen()),
   };
 }

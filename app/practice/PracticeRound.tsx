@@ -32,7 +32,7 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
   const session = usePracticeSession(questions);
   const question = questions.at(session.questionIndex);
 
-  const saveError = session.unsavedAnswerCount > 0 && (
+  const unsavedAnswersCard = session.unsavedAnswerCount > 0 && (
     <StatusCard
       tone="error"
       title={`${formatCount(session.unsavedAnswerCount, 'answer')} not saved`}
@@ -54,7 +54,7 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
         missedQuestions={session.missedQuestions}
         onRepeat={() => onRepeat(session.missedQuestions)}
       >
-        {saveError}
+        {unsavedAnswersCard}
       </PracticeSummary>
     );
   }
@@ -79,7 +79,7 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
             </SecondaryText>
             <ProgressMeter fraction={session.questionIndex / questions.length} />
           </View>
-          {saveError}
+          {unsavedAnswersCard}
           {!renderPinnedLabel && <LabelPreview question={question} />}
         </PracticeQuestion>
       </View>

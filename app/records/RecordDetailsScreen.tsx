@@ -9,7 +9,7 @@ import { RecordDetails } from '@/src/components/records/RecordDetails';
 import { useStores } from '@/src/contexts/StoresContext';
 
 import { DeleteRecordButton } from './DeleteRecordButton';
-import { DraftOffer } from './DraftOffer';
+import { DraftResumePrompt } from './DraftResumePrompt';
 import { useRepeatJob } from './useRepeatJob';
 import type { ScreenProps } from '../navigation/rootStack';
 
@@ -37,7 +37,7 @@ export function RecordDetailsScreen({ route, navigation }: ScreenProps<'RecordDe
         </ButtonRow>
       }
     >
-      <DraftOffer
+      <DraftResumePrompt
         recordId={recordId}
         onResume={() => navigation.navigate('RecordEditor', { kind: 'draft' })}
       />

@@ -8,7 +8,7 @@ import { useEditorSession } from '@/src/hooks/records/useEditorSession';
 import { useLoadedStore } from '@/src/hooks/useLoadedStore';
 import type { EditorSource } from '@/src/models/records/editorSource';
 
-import { DraftOffer } from './DraftOffer';
+import { DraftResumePrompt } from './DraftResumePrompt';
 import { RecordEditor } from './RecordEditor';
 import type { ScreenProps } from '../navigation/rootStack';
 
@@ -21,7 +21,7 @@ const EditorContent = memo(function EditorContent({ source }: { source: EditorSo
   return (
     <ScrollScreen>
       <Text variant="bodyLarge">You have a draft that is not saved yet. Finish it or discard it first.</Text>
-      <DraftOffer onResume={resumeDraft} onDiscarded={startFromSource} />
+      <DraftResumePrompt onResume={resumeDraft} onDiscarded={startFromSource} />
     </ScrollScreen>
   );
 });

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { SearchField } from '@/src/components/controls/SearchField';
+import { FreeLimitNotice } from '@/src/components/feedback/FreeLimitNotice';
 import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
-import { FreeLimitNotice } from '@/src/components/logs/FreeLimitNotice';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useIsPro } from '@/src/hooks/useIsPro';
 import { FREE_ENTRY_LIMITS } from '@/src/models/access';
 import { formatCount } from '@/src/utils/formatCount';
 
-import { DraftOffer } from './DraftOffer';
+import { DraftResumePrompt } from './DraftResumePrompt';
 import { BackupReminder } from '../backup/BackupReminder';
 import { useRootNavigation } from '../navigation/rootStack';
 
@@ -29,7 +29,7 @@ export function RecordListHeader({ query, matchCount, onChangeQuery }: RecordLis
   return (
     <>
       <UnreadableDataWarning collection={recordState} subject="records" />
-      <DraftOffer onResume={() => navigation.navigate('RecordEditor', { kind: 'draft' })} />
+      <DraftResumePrompt onResume={() => navigation.navigate('RecordEditor', { kind: 'draft' })} />
       <BackupReminder />
       {!isPro && <FreeLimitNotice entryCount={recordCount} limit={FREE_ENTRY_LIMITS.applicationRecords} />}
       {recordCount > 0 && <SearchField label="Search records" query={query} onChangeQuery={onChangeQuery} />}

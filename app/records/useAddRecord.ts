@@ -7,6 +7,7 @@ import { useEntryGate } from '../navigation/useEntryGate';
 /** Returns a function that opens the editor for a new record, or the Paywall at the free limit. */
 export function useAddRecord(): (prefill?: RecordPrefill) => void {
   const navigation = useRootNavigation();
-  const openIfAllowed = useEntryGate('applicationRecords', useStores().applicationRecords);
-  return (prefill) => void openIfAllowed(() => navigation.navigate('RecordEditor', { kind: 'new', prefill }));
+  const openEditorIfAllowed = useEntryGate('applicationRecords', useStores().applicationRecords);
+  return (prefill) =>
+    void openEditorIfAllowed(() => navigation.navigate('RecordEditor', { kind: 'new', prefill }));
 }

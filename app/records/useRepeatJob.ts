@@ -6,6 +6,7 @@ import { useEntryGate } from '../navigation/useEntryGate';
 /** Returns a function that opens the editor on a copy of a record, or the Paywall at the free limit. */
 export function useRepeatJob(recordId: string): () => void {
   const navigation = useRootNavigation();
-  const openIfAllowed = useEntryGate('applicationRecords', useStores().applicationRecords);
-  return () => void openIfAllowed(() => navigation.navigate('RecordEditor', { kind: 'repeat', recordId }));
+  const openEditorIfAllowed = useEntryGate('applicationRecords', useStores().applicationRecords);
+  return () =>
+    void openEditorIfAllowed(() => navigation.navigate('RecordEditor', { kind: 'repeat', recordId }));
 }

@@ -12,7 +12,7 @@ import { useFeatureGate } from '../navigation/useFeatureGate';
 export function ActivityRows(): ReactElement {
   const navigation = useRootNavigation();
   const isPesticideRoute = getProgressGroup(useStudyRoute()) === 'pesticide';
-  const { isLocked, openIfUnlocked } = useFeatureGate('calculationPractice');
+  const { isLocked, openScreenIfUnlocked } = useFeatureGate('calculationPractice');
   return (
     <View style={styles.rows}>
       <ListRow title="Mock test" icon="timer-outline" onPress={() => navigation.navigate('MockSetup')} />
@@ -26,7 +26,7 @@ export function ActivityRows(): ReactElement {
           title="Calculation practice"
           icon="calculator-variant-outline"
           isLocked={isLocked}
-          onPress={() => openIfUnlocked(() => navigation.navigate('CalculationPracticeList'))}
+          onPress={() => openScreenIfUnlocked(() => navigation.navigate('CalculationPracticeList'))}
         />
       )}
       <ListRow title="Progress" icon="chart-line" onPress={() => navigation.navigate('Progress')} />

@@ -14,7 +14,7 @@ import {
   type LatestAttempts,
   type Progress,
 } from '@/src/models/revision/progress';
-import { sortForPractice } from '@/src/models/revision/questionOrder';
+import { sortPracticeQuestions } from '@/src/models/revision/questionOrder';
 
 import { useOpenPractice } from '../practice/useOpenPractice';
 
@@ -31,7 +31,7 @@ const TopicRow = memo(function TopicRow({
 
   function openTopic(): void {
     const latestAttempts = indexLatestAttempts(attempts.getState().items);
-    openPractice(topic.title, sortForPractice(getTopicQuestions(topic.id), latestAttempts));
+    openPractice(topic.title, sortPracticeQuestions(getTopicQuestions(topic.id), latestAttempts));
   }
 
   return (

@@ -13,7 +13,7 @@ import { PurchaseButtons } from '@/src/components/subscription/PurchaseButtons';
 import type { BillingRequest } from '@/src/hooks/subscription/useBillingRequest';
 import { useProducts } from '@/src/hooks/subscription/useProducts';
 import type { ProductId } from '@/src/models/entitlement';
-import type { Product } from '@/src/models/product';
+import type { SubscriptionProduct } from '@/src/models/subscriptionProduct';
 import { STORE_NAME } from '@/src/services/billing/storefront';
 
 import { useRootNavigation } from '../navigation/rootStack';
@@ -25,7 +25,8 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
   const { productsState, reloadProducts } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
   const products = productsState.status === 'loaded' ? productsState.products : [];
-  const selectedProduct: Product | undefined = products.find(({ id }) => id === selectedId) ?? products[0];
+  const selectedProduct: SubscriptionProduct | undefined =
+    products.find(({ id }) => id === selectedId) ?? products[0];
   const { failureStatus, pendingType } = request;
   const noticeStatus = failureStatus ?? (productsState.status === 'unavailable' ? 'unavailable' : null);
   const retryButton = (

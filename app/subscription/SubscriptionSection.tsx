@@ -9,7 +9,7 @@ import { useOpenManagementPage } from '@/src/hooks/subscription/useOpenManagemen
 import { useIsPro } from '@/src/hooks/useIsPro';
 import { formatDate } from '@/src/models/dates';
 import type { Entitlement } from '@/src/models/entitlement';
-import { PRODUCT_NAMES } from '@/src/models/product';
+import { SUBSCRIPTION_NAMES } from '@/src/models/subscriptionProduct';
 import { STORE_NAME } from '@/src/services/billing/storefront';
 
 import { useRootNavigation } from '../navigation/rootStack';
@@ -19,7 +19,7 @@ function getStatusMessage(entitlement: Entitlement | null, isPro: boolean): stri
     return undefined;
   }
   if (isPro) {
-    return `${PRODUCT_NAMES[entitlement.productId]} plan. Last checked on ${formatDate(entitlement.lastVerifiedAt)}.`;
+    return `${SUBSCRIPTION_NAMES[entitlement.productId]} plan. Last checked on ${formatDate(entitlement.lastVerifiedAt)}.`;
   }
   return entitlement.active
     ? 'Could not check your subscription. Open the app again when you have a signal. Your entries are still here.'

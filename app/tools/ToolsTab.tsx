@@ -33,7 +33,7 @@ function SprayingSection(): ReactElement {
         description="Doses, mixes and volumes"
         icon="calculator-variant-outline"
         isLocked={calculatorGate.isLocked}
-        onPress={() => calculatorGate.openIfUnlocked(() => navigation.navigate('CalculatorList'))}
+        onPress={() => calculatorGate.openScreenIfUnlocked(() => navigation.navigate('CalculatorList'))}
       />
       <ListRow
         title="Calibration log"
@@ -57,7 +57,7 @@ function ChecklistSection(): ReactElement {
           description={getChecklist(kind).description}
           icon={CHECKLIST_ICONS[kind]}
           isLocked={checklistGate.isLocked}
-          onPress={() => checklistGate.openIfUnlocked(() => navigation.navigate('Checklist', { kind }))}
+          onPress={() => checklistGate.openScreenIfUnlocked(() => navigation.navigate('Checklist', { kind }))}
         />
       ))}
     </Section>
@@ -74,7 +74,7 @@ function ReferenceSection(): ReactElement {
         description="Spills, buffers, PPE and more"
         icon="cards-outline"
         isLocked={referenceGate.isLocked}
-        onPress={() => referenceGate.openIfUnlocked(() => navigation.navigate('ReferenceCardList'))}
+        onPress={() => referenceGate.openScreenIfUnlocked(() => navigation.navigate('ReferenceCardList'))}
       />
       <CpdLogRow />
     </Section>

@@ -38,7 +38,7 @@ export interface QuantityRange<Unit extends AmountUnit = AmountUnit> {
 }
 
 /** Adds an issue to `context` and returns `undefined` if `text` is not a number in the range. */
-function parseInRange(
+function parseNumberInRange(
   text: string,
   { min, max, unit }: NumberRange,
   context: z.RefinementCtx,
@@ -65,7 +65,7 @@ function parseQuantity<Unit extends AmountUnit>(
     max: convertFromBaseUnit(range.max, unit),
     unit: `${unit}${range.unitSuffix ?? ''}`,
   };
-  const value = parseInRange(text, rangeInUnit, context);
+  const value = parseNumberInRange(text, rangeInUnit, context);
   return value === undefined ? z.NEVER : { value, unit };
 }
 
@@ -74,25 +74,25 @@ function toBaseQuantity({ value, unit }: Quantity<AmountUnit>): Quantity {
 }
 
 export function createNumberRule(range: NumberRange): z.ZodType<number, string> {
-  return z.string().transform((text, context) => parseInRange(text, range, context) ?? z.NEVER);
+  return z.string().transform((text, context) => parseNumberInRange(text, range, context) ?? z.NEVER);
 }
 
 /** Blank text gives `undefined`, never 0. */
 export function createOptionalNumberRule(range: NumberRange): z.ZodType<number | undefined, string> {
   return z
     .string()
-    .transform((text, context) => (text.trim() ? parseInRange(text, range, context) : undefined));
+    .transform((text, context) => (text.trim() ? parseNumberInRange(text, range, context) : undefined));
 }
 
 /** Gives the quantity in the unit that the user chose. */
-export function createUnconvertedQuantityRule<Unit extends AmountUnit>(
+export function createQuantityRule<Unit extends AmountUnit>(
   range: QuantityRange<Unit>,
 ): z.ZodType<Quantity<Unit>, QuantityText<Unit>> {
   return z.custom<QuantityText<Unit>>().transform((input, context) => parseQuantity(input, range, context));
 }
 
 /** Gives the quantity in the unit that the user chose. Blank text gives `undefined`, never 0. */
-export function createOptionalUnconvertedQuantityRule<Unit extends AmountUnit>(
+export function createOptionalQuantityRule<Unit extends AmountUnit>(
   range: QuantityRange<Unit>,
 ): z.ZodType<Quantity<Unit> | undefined, QuantityText<Unit>> {
   return z
@@ -101,8 +101,8 @@ export function createOptionalUnconvertedQuantityRule<Unit extends AmountUnit>(
 }
 
 /** Gives the quantity in its base unit. */
-export function createQuantityRule(range: QuantityRange): z.ZodType<Quantity, QuantityText> {
-  return createUnconvertedQuantityRule(range).transform(toBaseQuantity);
+export function createBaseQuantityRule(range: QuantityRange): z.ZodType<Quantity, QuantityText> {
+  return createQuantityRule(range).transform(toBaseQuantity);
 }
 
 /** Returns the text of a number field that holds `value`. */

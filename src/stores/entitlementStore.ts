@@ -48,7 +48,7 @@ export function createEntitlementStore({
   let lastIssuedSequence = 0;
   let lastAppliedSequence = 0;
 
-  function issueSequence(): number {
+  function getNextSequenceNumber(): number {
     lastIssuedSequence += 1;
     return lastIssuedSequence;
   }
@@ -84,14 +84,14 @@ export function createEntitlementStore({
       getIsPro: () => hasFullAccess(get().entitlement, clock.getNow()),
       refreshEntitlement: async () => {
         await loadState();
-        const sequence = issueSequence();
+        const sequence = getNextSequenceNumber();
         await saveVerification(await billing.getEntitlement(), sequence);
       },
       // `buy` and `restore` verify as their last step, so their sequence numbers are issued on completion.
       buyProduct: async (productId, signal) => {
         const result = await billing.buy(productId, signal);
         if (result.status === 'active') {
-          await saveVerification(result, issueSequence());
+          await saveVerification(result, getNextSequenceNumber());
         }
         return result;
       },
@@ -101,9 +101,9 @@ export function createEntitlementStore({
           return { status: 'interrupted' };
         }
         if (result.status === 'active') {
-          await saveVerification(result, issueSequence());
+          await saveVerification(result, getNextSequenceNumber());
         } else if (result.status === 'nothingFound') {
-          await saveVerification({ status: 'inactive' }, issueSequence());
+          await saveVerification({ status: 'inactive' }, getNextSequenceNumber());
         }
         return result;
       },

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFullUser } from '@/dev/sampleData/fullUser';
+import { buildPopulatedUser } from '@/dev/sampleData/populatedUser';
 import { advanceTimers, renderApp } from '@/test/renderApp';
 import { openTab, openTool, pressButton, pressRow } from '@/test/userActions';
 
 const REMINDER = 'No recent backup. Back up now';
 
 async function openBackupFromReminder() {
-  const app = await renderApp(buildFullUser());
+  const app = await renderApp(buildPopulatedUser());
   await openTool(app.user, 'Application records');
   await pressButton(app.user, REMINDER);
   return app;
@@ -35,7 +35,7 @@ describe('backup', () => {
     await shareBackup(user);
 
     const { collections } = JSON.parse(services.fileSystem.sharedTextFiles[0].text);
-    expect(collections.cpdEntries).toEqual(buildFullUser().cpdEntries);
+    expect(collections.cpdEntries).toEqual(buildPopulatedUser().cpdEntries);
   });
 
   it('removes the reminder once the user confirms that the file was saved', async () => {
@@ -68,7 +68,7 @@ describe('backup', () => {
   });
 
   it.each(['Back up', 'Restore from a backup'])('warns of an unreadable page on "%s"', async (rowTitle) => {
-    const { user, services } = await renderApp(buildFullUser());
+    const { user, services } = await renderApp(buildPopulatedUser());
     services.storage.injectFailure('read', 'cpdEntries');
     await openTab(user, 'Settings');
 

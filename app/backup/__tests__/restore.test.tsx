@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBackupText } from '@/dev/sampleData/backup';
-import { buildFullUser } from '@/dev/sampleData/fullUser';
+import { buildPopulatedUser } from '@/dev/sampleData/populatedUser';
 import { advanceTimers, renderApp } from '@/test/renderApp';
 import { openTab, pressButton } from '@/test/userActions';
 
@@ -19,7 +19,7 @@ async function openRestoreFromSettings(options) {
 }
 
 async function chooseValidBackup({ user, services }) {
-  services.fileSystem.setTextToPick(await buildBackupText(buildFullUser()));
+  services.fileSystem.setTextToPick(await buildBackupText(buildPopulatedUser()));
   await pressButton(user, 'Choose backup file');
 }
 
@@ -58,7 +58,7 @@ describe('restore', () => {
   });
 
   it('says when the phone already has everything', async () => {
-    await chooseValidBackup(await openRestoreFromSettings(buildFullUser()));
+    await chooseValidBackup(await openRestoreFromSettings(buildPopulatedUser()));
 
     expect(screen.getByText('Everything in it is already on this phone.')).toBeOnTheScreen();
   });

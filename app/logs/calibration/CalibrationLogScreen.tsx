@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/src/components/controls/ListRow';
 import { useStores } from '@/src/contexts/StoresContext';
 import { formatDate } from '@/src/models/dates';
-import { formatOutput } from '@/src/models/logs/calibrationEntry';
+import { formatNozzleOutput } from '@/src/models/logs/calibrationEntry';
 
 import type { ScreenProps } from '../../navigation/rootStack';
 import { EntryList } from '../EntryList';
@@ -22,7 +22,7 @@ export function CalibrationLogScreen({ navigation }: ScreenProps<'CalibrationLog
       renderEntry={(entry) => (
         <ListRow
           title={`${entry.sprayerName}, ${entry.nozzle}`}
-          description={`${formatDate(entry.date)} · ${formatOutput(entry)} at ${entry.pressureBar}\u00a0bar`}
+          description={`${formatDate(entry.date)} · ${formatNozzleOutput(entry)} at ${entry.pressureBar}\u00a0bar`}
           onPress={() => navigation.navigate('CalibrationEntry', { entryId: entry.id })}
         />
       )}

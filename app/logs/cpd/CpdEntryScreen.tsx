@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/src/components/layout/Section';
-import { ValueList } from '@/src/components/logs/ValueList';
+import { ValueList } from '@/src/components/layout/ValueList';
 import { useStores } from '@/src/contexts/StoresContext';
 import { CPD_LABELS } from '@/src/forms/logs/cpdForm';
 import { formatDecimal } from '@/src/models/amounts';

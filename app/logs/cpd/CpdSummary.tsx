@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { ListRow } from '@/src/components/controls/ListRow';
 import { Section } from '@/src/components/layout/Section';
+import { ValueList } from '@/src/components/layout/ValueList';
 import { CpdYearCard } from '@/src/components/logs/CpdYearCard';
-import { ValueList } from '@/src/components/logs/ValueList';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useStores } from '@/src/contexts/StoresContext';
 import { toCalendarDate } from '@/src/models/dates';
@@ -20,7 +20,7 @@ export function CpdSummary({ scheme }: { scheme: CpdSchemeSettings }): ReactElem
   const navigation = useRootNavigation();
   const today = toCalendarDate(useServices().clock.getNow());
   const entries = useStore(useStores().cpdEntries, (state) => state.items);
-  const { isLocked, openIfUnlocked } = useFeatureGate('cpdLog');
+  const { isLocked, openScreenIfUnlocked } = useFeatureGate('cpdLog');
   const { currentTotal, earlierTotals } = calculateYearTotals(entries, scheme.startMonth, today);
 
   return (
@@ -30,7 +30,7 @@ export function CpdSummary({ scheme }: { scheme: CpdSchemeSettings }): ReactElem
         title="Your scheme"
         description={scheme.name ?? 'Set its name, year and target'}
         isLocked={isLocked}
-        onPress={() => openIfUnlocked(() => navigation.navigate('CpdScheme'))}
+        onPress={() => openScreenIfUnlocked(() => navigation.navigate('CpdScheme'))}
       />
       {earlierTotals.length > 0 && (
         <Section title="Earlier years">

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from 'playwright-core';
 
-import { buildFullUser } from '@/dev/sampleData/fullUser';
+import { buildPopulatedUser } from '@/dev/sampleData/populatedUser';
 
 import { openTab, openTool, pressButton, type Scene } from '../scene';
 
@@ -15,7 +15,7 @@ async function chooseFile(page: Page, buffer: Buffer): Promise<void> {
 export const backupScenes: Scene[] = [
   {
     name: 'backup',
-    user: buildFullUser(),
+    user: buildPopulatedUser(),
     async runSteps(page, captureScreen) {
       await openTab(page, 'Settings');
       await pressButton(page, /^Back up/);

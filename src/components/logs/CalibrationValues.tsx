@@ -5,7 +5,7 @@ import { formatMeasurement } from '@/src/models/amounts';
 import { formatDate } from '@/src/models/dates';
 import type { CalibrationEntry } from '@/src/models/logs/calibrationEntry';
 
-import { ValueList } from './ValueList';
+import { ValueList } from '../layout/ValueList';
 
 /** Shows the fields of `entry` as they were typed, without rounding. */
 export function CalibrationValues({ entry }: { entry: CalibrationEntry }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
-import { formatOutput, type OutputMeasurement } from '@/src/models/logs/calibrationEntry';
+import { formatNozzleOutput, type OutputMeasurement } from '@/src/models/logs/calibrationEntry';
 
 import { StatusCard } from '../feedback/StatusCard';
 
@@ -10,7 +10,7 @@ export function OutputCard({ measurement }: { measurement: OutputMeasurement | u
   return (
     <StatusCard tone="info" icon="water-outline" title="Measured output">
       {measurement ? (
-        <Text variant="headlineMedium">{formatOutput(measurement)}</Text>
+        <Text variant="headlineMedium">{formatNozzleOutput(measurement)}</Text>
       ) : (
         <Text variant="bodyMedium">Enter the water collected and the time.</Text>
       )}

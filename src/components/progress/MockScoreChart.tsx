@@ -20,7 +20,7 @@ const SLOT_WIDTH = CHART_WIDTH / MAX_BAR_COUNT;
 const BAR_WIDTH = 28;
 const LABEL_BASELINE = 146;
 
-function getY(percent: number): number {
+function convertPercentToY(percent: number): number {
   return PLOT_HEIGHT * (1 - percent / 100);
 }
 
@@ -57,9 +57,9 @@ export function MockScoreChart({ mockTests, passPercent }: MockScoreChartProps):
             <Fragment key={id}>
               <Rect
                 x={centerX - BAR_WIDTH / 2}
-                y={getY(percent)}
+                y={convertPercentToY(percent)}
                 width={BAR_WIDTH}
-                height={PLOT_HEIGHT - getY(percent)}
+                height={PLOT_HEIGHT - convertPercentToY(percent)}
                 rx={3}
                 fill={passed ? colors.success : colors.error}
               />
@@ -78,8 +78,8 @@ export function MockScoreChart({ mockTests, passPercent }: MockScoreChartProps):
           <Line x2={CHART_WIDTH} y1={PLOT_HEIGHT} y2={PLOT_HEIGHT} stroke={colors.outline} />
           <Line
             x2={CHART_WIDTH}
-            y1={getY(passPercent)}
-            y2={getY(passPercent)}
+            y1={convertPercentToY(passPercent)}
+            y2={convertPercentToY(passPercent)}
             stroke={colors.onSurface}
             strokeWidth={2}
             strokeDasharray="6 4"

@@ -48,11 +48,11 @@ export function ReadinessCard({ bank, readiness, isPro }: ReadinessCardProps): R
     seenPercent,
     weakTopics,
     recentPassCount,
-    hasSeenEnough,
+    hasRequiredCoverage,
     hasNoWeakTopic,
     hasPassedRecentMocks,
   } = readiness;
-  const fullVersionNote = isPro || hasSeenEnough ? '' : ' This needs the full version.';
+  const fullVersionNote = isPro || hasRequiredCoverage ? '' : ' This needs the full version.';
   return (
     <StatusCard
       tone={isReady ? 'success' : 'info'}
@@ -62,7 +62,7 @@ export function ReadinessCard({ bank, readiness, isPro }: ReadinessCardProps): R
       <CriterionRow
         title={`See ${REQUIRED_SEEN_PERCENT}% of the questions`}
         detail={`${seenPercent}% seen.${fullVersionNote}`}
-        isMet={hasSeenEnough}
+        isMet={hasRequiredCoverage}
       />
       <CriterionRow
         title="Have no weak topic"

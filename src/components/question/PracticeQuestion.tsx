@@ -78,7 +78,7 @@ export function PracticeQuestion({
       <QuestionView
         question={question}
         chosenIndex={chosenIndex}
-        isMarked={isAnswered}
+        isAnswerRevealed={isAnswered}
         onChoose={chooseOption}
       />
       {isAnswered && (

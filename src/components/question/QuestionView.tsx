@@ -12,20 +12,25 @@ interface QuestionViewProps {
   question: MultipleChoiceQuestion;
   chosenIndex: number | null;
   /** Shows which option is correct, and disables the options. */
-  isMarked: boolean;
+  isAnswerRevealed: boolean;
   onChoose: (optionIndex: number) => void;
 }
 
 /** The stem and the four options. */
-export function QuestionView({ question, chosenIndex, isMarked, onChoose }: QuestionViewProps): ReactElement {
+export function QuestionView({
+  question,
+  chosenIndex,
+  isAnswerRevealed,
+  onChoose,
+}: QuestionViewProps): ReactElement {
   useAnnouncement(question.stem);
 
   function getOptionStatus(optionIndex: number): OptionStatus {
-    if (isMarked && optionIndex === question.correctIndex) {
+    if (isAnswerRevealed && optionIndex === question.correctIndex) {
       return 'correct';
     }
     if (optionIndex === chosenIndex) {
-      return isMarked ? 'incorrect' : 'selected';
+      return isAnswerRevealed ? 'incorrect' : 'selected';
     }
     return 'unselected';
   }
@@ -43,7 +48,7 @@ export function QuestionView({ question, chosenIndex, isMarked, onChoose }: Ques
             text={option}
             status={getOptionStatus(optionIndex)}
             isChosen={optionIndex === chosenIndex}
-            isDisabled={isMarked}
+            isDisabled={isAnswerRevealed}
             onPress={() => onChoose(optionIndex)}
           />
         ))}

@@ -14,7 +14,7 @@ import { formatJobDuration } from '@/src/models/records/jobDuration';
 import { formatAmountText, getAreaText, getDoseText, getTotalText } from '@/src/models/records/recordAmounts';
 
 import { StatusCard } from '../feedback/StatusCard';
-import { ValueList } from '../logs/ValueList';
+import { ValueList } from '../layout/ValueList';
 
 const PRODUCT_LABELS = getProductLabels(0);
 

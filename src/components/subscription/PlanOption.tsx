@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { formatRenewalPrice, type Product, PRODUCT_NAMES } from '@/src/models/product';
+import {
+  formatRenewalPrice,
+  type SubscriptionProduct,
+  SUBSCRIPTION_NAMES,
+} from '@/src/models/subscriptionProduct';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
 interface PlanOptionProps {
-  product: Product;
+  product: SubscriptionProduct;
   isSelected: boolean;
   isDisabled: boolean;
   onSelect: () => void;
@@ -15,7 +19,7 @@ interface PlanOptionProps {
 
 export function PlanOption({ product, isSelected, isDisabled, onSelect }: PlanOptionProps): ReactElement {
   const colors = useColors();
-  const name = PRODUCT_NAMES[product.id];
+  const name = SUBSCRIPTION_NAMES[product.id];
   const price = formatRenewalPrice(product);
   const borderColor = isSelected ? colors.primary : colors.outlineVariant;
   return (

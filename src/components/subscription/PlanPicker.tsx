@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ProductId } from '@/src/models/entitlement';
-import type { Product } from '@/src/models/product';
+import type { SubscriptionProduct } from '@/src/models/subscriptionProduct';
 import { sizes, spacing } from '@/src/themes/spacing';
 
 import { PlanOption } from './PlanOption';
 import { LoadingState } from '../feedback/LoadingState';
 
 interface PlanPickerProps {
-  products: readonly Product[];
+  products: readonly SubscriptionProduct[];
   selectedId: ProductId | undefined;
   isLoading: boolean;
   isDisabled: boolean;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { BillingRequest } from '@/src/hooks/subscription/useBillingRequest';
-import { formatRenewalPrice, type Product } from '@/src/models/product';
+import { formatRenewalPrice, type SubscriptionProduct } from '@/src/models/subscriptionProduct';
 
 import { ActionButton } from '../controls/ActionButton';
 
 interface PurchaseButtonsProps {
   /** `undefined` until the store has returned a price. */
-  product: Product | undefined;
+  product: SubscriptionProduct | undefined;
   request: BillingRequest;
 }
 

@@ -3,9 +3,9 @@ import type { z } from 'zod';
 import {
   createNumberRule,
   createOptionalNumberRule,
-  createOptionalUnconvertedQuantityRule,
+  createOptionalQuantityRule,
+  createBaseQuantityRule,
   createQuantityRule,
-  createUnconvertedQuantityRule,
   toNumberText,
 } from '../numberRules';
 import { AREA_RANGE, DOSE_RANGE, SPEED_RANGE } from '../ranges';
@@ -42,35 +42,35 @@ describe('createOptionalNumberRule', () => {
   });
 });
 
-describe('createQuantityRule', () => {
+describe('createBaseQuantityRule', () => {
   it.each([
     [DOSE_RANGE, { text: '30', unit: 'g' }, { value: 0.03, unit: 'kg' }],
     [DOSE_RANGE, { text: '750', unit: 'mL' }, { value: 0.75, unit: 'L' }],
     [AREA_RANGE, { text: '10', unit: 'm²' }, { value: 0.001, unit: 'ha' }],
   ])('converts case %# to the base unit', (range, input, expected) => {
-    expect(createQuantityRule(range).parse(input)).toEqual(expected);
+    expect(createBaseQuantityRule(range).parse(input)).toEqual(expected);
   });
 
   it.each([
     [{ text: '9.9', unit: 'm²' }, 'Enter a number from 10 to 10000000 m²'],
     [{ text: '1001', unit: 'ha' }, 'Enter a number from 0.001 to 1000 ha'],
   ])('gives the range in the unit of %j', (input, expected) => {
-    expect(getErrorMessage(createQuantityRule(AREA_RANGE), input)).toBe(expected);
+    expect(getErrorMessage(createBaseQuantityRule(AREA_RANGE), input)).toBe(expected);
   });
 });
 
-describe('createOptionalUnconvertedQuantityRule', () => {
+describe('createOptionalQuantityRule', () => {
   it.each([
     ['', undefined],
     ['500', { value: 500, unit: 'm²' }],
   ])('reads "%s" m² as %j', (text, expected) => {
-    expect(createOptionalUnconvertedQuantityRule(AREA_RANGE).parse({ text, unit: 'm²' })).toEqual(expected);
+    expect(createOptionalQuantityRule(AREA_RANGE).parse({ text, unit: 'm²' })).toEqual(expected);
   });
 });
 
-describe('createUnconvertedQuantityRule', () => {
+describe('createQuantityRule', () => {
   it('keeps the chosen unit', () => {
-    expect(createUnconvertedQuantityRule(DOSE_RANGE).parse({ text: '30', unit: 'g' })).toEqual({
+    expect(createQuantityRule(DOSE_RANGE).parse({ text: '30', unit: 'g' })).toEqual({
       value: 30,
       unit: 'g',
     });

@@ -21,8 +21,8 @@ import { MAX_PRODUCT_NAME_LENGTH, type RecordPrefill } from '@/src/models/record
 
 import {
   createNumberRule,
-  createOptionalUnconvertedQuantityRule,
-  createUnconvertedQuantityRule,
+  createOptionalQuantityRule,
+  createQuantityRule,
   type Quantity,
 } from '../numberRules';
 import { createOptionalTextRule } from '../textRules';
@@ -41,13 +41,13 @@ const timeSec = createNumberRule(CALCULATOR_FIELDS.timeSec.range);
 const outputLMin = createNumberRule(CALCULATOR_FIELDS.outputLMin.range);
 const speedKmh = createNumberRule(CALCULATOR_FIELDS.speedKmh.range);
 const swathM = createNumberRule(CALCULATOR_FIELDS.swathM.range);
-const dose = createUnconvertedQuantityRule(CALCULATOR_FIELDS.dose.range);
-const dilutionProduct = createUnconvertedQuantityRule(CALCULATOR_FIELDS.dilutionProduct.range);
+const dose = createQuantityRule(CALCULATOR_FIELDS.dose.range);
+const dilutionProduct = createQuantityRule(CALCULATOR_FIELDS.dilutionProduct.range);
 const dilutionWaterL = createNumberRule(CALCULATOR_FIELDS.dilutionWaterL.range);
 const fillL = createNumberRule(CALCULATOR_FIELDS.fillL.range);
 const volumeLHa = createNumberRule(CALCULATOR_FIELDS.volumeLHa.range);
-const area = createUnconvertedQuantityRule(CALCULATOR_FIELDS.area.range);
-const jobArea = createOptionalUnconvertedQuantityRule(CALCULATOR_FIELDS.jobArea.range);
+const area = createQuantityRule(CALCULATOR_FIELDS.area.range);
+const jobArea = createOptionalQuantityRule(CALCULATOR_FIELDS.jobArea.range);
 const products = z.array(z.object({ name: createOptionalTextRule(MAX_PRODUCT_NAME_LENGTH), dose }));
 
 function toAreaInputs({ value, unit }: Quantity<AreaUnit>): AreaInputs {

@@ -15,8 +15,8 @@ import { TOTAL_PRODUCT_RANGE, TREATED_AREA_RANGE, WIND_SPEED_RANGE } from './rec
 import { type ProductValues, type RecordValues, recordValuesSchema } from './recordValues';
 import {
   createOptionalNumberRule,
-  createOptionalUnconvertedQuantityRule,
-  createUnconvertedQuantityRule,
+  createOptionalQuantityRule,
+  createQuantityRule,
   type Quantity,
   type QuantityRange,
   type QuantityText,
@@ -37,7 +37,7 @@ function createRequiredQuantityRule<Unit extends AmountUnit>(
   return z
     .custom<QuantityText<Unit>>()
     .refine(({ text }) => text.trim() !== '', requiredMessage)
-    .pipe(createUnconvertedQuantityRule(range));
+    .pipe(createQuantityRule(range));
 }
 
 const productRule = z
@@ -48,7 +48,7 @@ const productRule = z
       product: createTextRule('Enter the product name', MAX_PRODUCT_NAME_LENGTH),
       authorisationNo: createOptionalTextRule(MAX_AUTHORISATION_NO_LENGTH),
       dose: createRequiredQuantityRule('Enter the dose', DOSE_RANGE),
-      total: createOptionalUnconvertedQuantityRule(TOTAL_PRODUCT_RANGE).nullable(),
+      total: createOptionalQuantityRule(TOTAL_PRODUCT_RANGE).nullable(),
     }),
   );
 

@@ -19,11 +19,11 @@ interface MockTestChanges {
 export function useMockTestChanges(storedMockTest: RunningMockTest): MockTestChanges {
   const { mockTests } = useStores();
   const showMessage = useShowMessage();
-  const [mockTest, showChange] = useOptimistic(storedMockTest, applyMockTestChange);
+  const [mockTest, applyOptimisticChange] = useOptimistic(storedMockTest, applyMockTestChange);
 
   function saveChange(change: MockTestChange): void {
     startTransition(async () => {
-      showChange(change);
+      applyOptimisticChange(change);
       try {
         await mockTests.getState().saveChange(mockTest.id, change);
       } catch {

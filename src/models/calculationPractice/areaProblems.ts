@@ -2,7 +2,7 @@ import type { GetRandom } from '@/src/utils/random';
 
 import { convertToBaseUnit } from '../amounts';
 import { calculateProductForArea, calculateWaterForArea, type Calculation } from '../calculators';
-import { pickDoseLHa, pickItem, pickVolumeLHa, type Problem } from './problem';
+import { getRandomDoseLHa, getRandomItem, getRandomVolumeLHa, type Problem } from './problem';
 import type { AreaInputs } from '../calculators/areaAmounts';
 
 const TRIANGLE_PROBABILITY = 1 / 3;
@@ -13,8 +13,8 @@ function createPlotProblem(
   calculateAmount: (area: AreaInputs) => Calculation,
   getRandom: GetRandom,
 ): Problem {
-  const lengthM = pickItem([30, 35, 36, 45, 48, 60], getRandom);
-  const widthM = pickItem([10, 16, 18, 20, 25], getRandom);
+  const lengthM = getRandomItem([30, 35, 36, 45, 48, 60], getRandom);
+  const widthM = getRandomItem([10, 16, 18, 20, 25], getRandom);
   const isTriangle = getRandom() < TRIANGLE_PROBABILITY;
   const areaM2 = (lengthM * widthM) / (isTriangle ? 2 : 1);
   const description = isTriangle
@@ -45,7 +45,7 @@ function createPlotProblem(
 }
 
 export function createWaterForAreaProblem(getRandom: GetRandom): Problem {
-  const volumeLHa = pickVolumeLHa(getRandom);
+  const volumeLHa = getRandomVolumeLHa(getRandom);
   return createPlotProblem(
     `You spray at ${volumeLHa} L/ha. How much water do you need?`,
     (area) => calculateWaterForArea({ volumeLHa, ...area }),
@@ -54,7 +54,7 @@ export function createWaterForAreaProblem(getRandom: GetRandom): Problem {
 }
 
 export function createProductForAreaProblem(getRandom: GetRandom): Problem {
-  const dosePerHa = pickDoseLHa(getRandom);
+  const dosePerHa = getRandomDoseLHa(getRandom);
   return createPlotProblem(
     `The dose is ${dosePerHa} L/ha. How much product do you need?`,
     (area) => calculateProductForArea({ dosePerHa, doseUnit: 'L', ...area }),

@@ -2,14 +2,14 @@ import { formatCount } from '@/src/utils/formatCount';
 import type { GetRandom } from '@/src/utils/random';
 
 import { calculateApplicationVolume, calculateForwardSpeed, calculateNozzleOutput } from '../calculators';
-import { pickInteger, pickItem, type Problem } from './problem';
+import { getRandomInteger, getRandomItem, type Problem } from './problem';
 
 /** 3.05 to 5 km/h. Omits paces near 1 m/s, at which inverting the division gives the right answer. */
 const SECONDS_PER_100_M = [72, 75, 78, 80, 82, 84, 86, 88, 90, 92, 95, 105, 108, 110, 112, 115, 118];
 
 export function createForwardSpeedProblem(getRandom: GetRandom): Problem {
-  const distanceM = pickItem([20, 25, 30, 40, 50, 100], getRandom);
-  const timeSec = Math.round((distanceM * pickItem(SECONDS_PER_100_M, getRandom)) / 100);
+  const distanceM = getRandomItem([20, 25, 30, 40, 50, 100], getRandom);
+  const timeSec = Math.round((distanceM * getRandomItem(SECONDS_PER_100_M, getRandom)) / 100);
   const minutes = Math.floor(timeSec / 60);
   const seconds = timeSec % 60;
   const minutesText = minutes > 0 ? `${formatCount(minutes, 'minute')} ` : '';
@@ -36,9 +36,9 @@ export function createForwardSpeedProblem(getRandom: GetRandom): Problem {
 }
 
 export function createNozzleOutputProblem(getRandom: GetRandom): Problem {
-  const timeSec = pickItem([15, 20, 30], getRandom);
+  const timeSec = getRandomItem([15, 20, 30], getRandom);
   // 10 to 40 mL/s is 0.6 to 2.4 L/min.
-  const collectedMl = pickInteger(timeSec, timeSec * 4, getRandom) * 10;
+  const collectedMl = getRandomInteger(timeSec, timeSec * 4, getRandom) * 10;
   const collectedL = collectedMl / 1000;
   const {
     results: [answer],
@@ -62,11 +62,11 @@ export function createNozzleOutputProblem(getRandom: GetRandom): Problem {
 }
 
 export function createApplicationVolumeProblem(getRandom: GetRandom): Problem {
-  const speedKmh = pickItem([3, 3.2, 4, 4.2, 4.5], getRandom);
+  const speedKmh = getRandomItem([3, 3.2, 4, 4.2, 4.5], getRandom);
   // Never 1 m, at which omitting the swath gives the right answer.
-  const swathM = pickItem([0.5, 0.6, 0.75, 0.8, 0.9, 1.2], getRandom);
+  const swathM = getRandomItem([0.5, 0.6, 0.75, 0.8, 0.9, 1.2], getRandom);
   // 1.2 to 2 L/min per metre of swath keeps the volume between about 150 and 400 L/ha.
-  const outputLMin = Math.round(swathM * pickInteger(12, 20, getRandom)) / 10;
+  const outputLMin = Math.round(swathM * getRandomInteger(12, 20, getRandom)) / 10;
   const {
     results: [answer],
     workingLines,

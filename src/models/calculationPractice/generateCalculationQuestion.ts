@@ -7,7 +7,7 @@ import {
   createForwardSpeedProblem,
   createNozzleOutputProblem,
 } from './calibrationProblems';
-import { pickInteger, type Problem } from './problem';
+import { getRandomInteger, type Problem } from './problem';
 import { createProductPerTankProblem, createTankMixProblem } from './tankProblems';
 import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content/question';
 
@@ -39,7 +39,7 @@ export function generateCalculationQuestion(
   calculatorId: CalculatorId,
   getRandom: GetRandom,
 ): MultipleChoiceQuestion {
-  const correctIndex = pickInteger(0, WRONG_OPTION_COUNT, getRandom);
+  const correctIndex = getRandomInteger(0, WRONG_OPTION_COUNT, getRandom);
   const problem = PROBLEM_FACTORIES[calculatorId](getRandom);
   const { stem, answer, workingLines } = problem;
   const wrongValues = shuffleItems(getDistinctWrongValues(problem), getRandom);

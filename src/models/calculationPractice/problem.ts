@@ -13,20 +13,20 @@ export interface Problem {
   wrongValues: Record<string, number>;
 }
 
-export function pickItem<Item>(items: readonly Item[], getRandom: GetRandom): Item {
+export function getRandomItem<Item>(items: readonly Item[], getRandom: GetRandom): Item {
   return items[Math.floor(getRandom() * items.length)];
 }
 
 /** Both limits are inclusive. */
-export function pickInteger(min: number, max: number, getRandom: GetRandom): number {
+export function getRandomInteger(min: number, max: number, getRandom: GetRandom): number {
   return min + Math.floor(getRandom() * (max - min + 1));
 }
 
-export function pickVolumeLHa(getRandom: GetRandom): number {
-  return pickItem([150, 200, 250, 300, 400], getRandom);
+export function getRandomVolumeLHa(getRandom: GetRandom): number {
+  return getRandomItem([150, 200, 250, 300, 400], getRandom);
 }
 
 /** Never 1 L/ha, at which omitting the dose gives the right answer. */
-export function pickDoseLHa(getRandom: GetRandom): number {
-  return pickItem([1.5, 2, 2.5, 3, 4, 5, 6], getRandom);
+export function getRandomDoseLHa(getRandom: GetRandom): number {
+  return getRandomItem([1.5, 2, 2.5, 3, 4, 5, 6], getRandom);
 }

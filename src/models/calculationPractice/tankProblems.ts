@@ -1,7 +1,13 @@
 import { type GetRandom, shuffleItems } from '@/src/utils/random';
 
 import { calculateProductPerTank, calculateTankMix } from '../calculators';
-import { pickDoseLHa, pickInteger, pickItem, pickVolumeLHa, type Problem } from './problem';
+import {
+  getRandomDoseLHa,
+  getRandomInteger,
+  getRandomItem,
+  getRandomVolumeLHa,
+  type Problem,
+} from './problem';
 
 /** Omits 10 L, at which the amount per litre equals the amount from taking a litre as 100 mL. */
 const TANK_SIZES_L = [12, 15, 16, 18, 20];
@@ -21,11 +27,11 @@ function getTankWrongValues(productL: number, dosePerHa: number, fillL: number):
 }
 
 export function createProductPerTankProblem(getRandom: GetRandom): Problem {
-  const dosePerHa = pickDoseLHa(getRandom);
-  const tankL = pickItem(TANK_SIZES_L, getRandom);
-  const volumeLHa = pickVolumeLHa(getRandom);
+  const dosePerHa = getRandomDoseLHa(getRandom);
+  const tankL = getRandomItem(TANK_SIZES_L, getRandom);
+  const volumeLHa = getRandomVolumeLHa(getRandom);
   // Every area takes more than one tank.
-  const areaHa = pickItem([0.15, 0.2, 0.25], getRandom);
+  const areaHa = getRandomItem([0.15, 0.2, 0.25], getRandom);
   const {
     results: [answer],
     workingLines,
@@ -44,9 +50,9 @@ export function createProductPerTankProblem(getRandom: GetRandom): Problem {
 export function createTankMixProblem(getRandom: GetRandom): Problem {
   // Every dose is below every fill, so omitting the dose never gives the amount per litre.
   const [doseA, doseB] = shuffleItems([1.5, 2, 2.5, 3], getRandom);
-  const fillL = pickInteger(4, 9, getRandom);
-  const tankL = pickItem(TANK_SIZES_L, getRandom);
-  const volumeLHa = pickVolumeLHa(getRandom);
+  const fillL = getRandomInteger(4, 9, getRandom);
+  const tankL = getRandomItem(TANK_SIZES_L, getRandom);
+  const volumeLHa = getRandomVolumeLHa(getRandom);
   const [product, otherProduct] = shuffleItems(
     [
       { name: 'Product A', dosePerHa: doseA },

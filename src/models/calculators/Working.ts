@@ -68,7 +68,7 @@ export class Working {
   }
 
   /** Returns `amount` as a result in its base unit, and adds the conversion to its display unit. */
-  reportAmount(label: string, amount: Term<AmountUnit>): CalculationResult {
+  addAmountResult(label: string, amount: Term<AmountUnit>): CalculationResult {
     const unit = getBaseUnit(amount.unit);
     // The reciprocal of a power of ten is an exact decimal, and multiplying avoids a 50-digit long division.
     const value = amount.value.times(1 / getUnitsPerBaseUnit(amount.unit)).toNumber();

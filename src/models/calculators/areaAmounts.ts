@@ -46,12 +46,12 @@ export function calculateWaterForArea(inputs: AreaInputs & { volumeLHa: number }
   const label = 'Water needed';
   const working = new Working();
   const water = deriveWaterForArea(working, label, inputs.volumeLHa, deriveHectares(working, inputs));
-  return working.toCalculation([working.reportAmount(label, water)]);
+  return working.toCalculation([working.addAmountResult(label, water)]);
 }
 
 export function calculateProductForArea(inputs: AreaInputs & Dose): Calculation {
   const label = 'Product needed';
   const working = new Working();
   const product = deriveProductForArea(working, label, inputs, deriveHectares(working, inputs));
-  return working.toCalculation([working.reportAmount(label, product)]);
+  return working.toCalculation([working.addAmountResult(label, product)]);
 }

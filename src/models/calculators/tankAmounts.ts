@@ -19,7 +19,7 @@ export function deriveProductPerTank(
 export function calculateProductPerTank(inputs: Dose & { tankL: number; volumeLHa: number }): Calculation {
   const working = new Working();
   const product = deriveProductPerTank(working, RESULT_LABEL, inputs, createTerm(inputs.tankL, 'L'));
-  return working.toCalculation([working.reportAmount(RESULT_LABEL, product)]);
+  return working.toCalculation([working.addAmountResult(RESULT_LABEL, product)]);
 }
 
 /** Scales a label's dilution, "`productAmount` `productUnit` in `waterL` L", to `tankL`. */
@@ -34,5 +34,5 @@ export function calculateProductForDilution(inputs: {
   const labelAmount = createTerm(productAmount, productUnit);
   const dividend = working.addStep('Product × tank fill', [labelAmount, '×', createTerm(tankL, 'L')], '');
   const product = working.addStep(RESULT_LABEL, [dividend, '÷', createTerm(waterL, 'L')], productUnit);
-  return working.toCalculation([working.reportAmount(RESULT_LABEL, product)]);
+  return working.toCalculation([working.addAmountResult(RESULT_LABEL, product)]);
 }

@@ -59,16 +59,16 @@ function deriveTank(
   const productResults = products.map((product, index) => {
     const name = getProductName(product, index);
     const amount = deriveProductPerTank(working, `${name} per ${kind}`, { ...product, volumeLHa }, fill);
-    return working.reportAmount(name, amount);
+    return working.addAmountResult(name, amount);
   });
-  const volume = working.reportAmount('Spray mix', fill);
+  const volume = working.addAmountResult('Spray mix', fill);
   const area = working.addStep(`Area per ${kind}`, [fill, '÷', createTerm(volumeLHa, 'L/ha')], 'ha');
   return {
     kind,
     tankCount,
     products: productResults,
     volume,
-    area: working.reportAmount('Area covered', area),
+    area: working.addAmountResult('Area covered', area),
   };
 }
 
@@ -102,9 +102,9 @@ function planJob(working: Working, inputs: TankMixInputs & AreaInputs): TankPlan
   }
   const products = inputs.products.map((product, index) => {
     const name = getProductName(product, index);
-    return working.reportAmount(name, deriveProductForArea(working, `${name} for the job`, product, area));
+    return working.addAmountResult(name, deriveProductForArea(working, `${name} for the job`, product, area));
   });
-  const volume = working.reportAmount('Spray mix', jobVolume);
+  const volume = working.addAmountResult('Spray mix', jobVolume);
   return { tanks, jobTotal: { products, volume, area: { label: 'Area', value: inputs.areaHa, unit: 'ha' } } };
 }
 

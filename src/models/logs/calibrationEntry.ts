@@ -21,6 +21,6 @@ export function getOutputLMin({ collectedMl, timeSec }: OutputMeasurement): numb
   return calculateNozzleOutput({ collectedMl, timeSec }).results[0].value;
 }
 
-export function formatOutput(measurement: OutputMeasurement): string {
+export function formatNozzleOutput(measurement: OutputMeasurement): string {
   return formatAmount(getOutputLMin(measurement), 'L/min');
 }

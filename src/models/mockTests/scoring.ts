@@ -16,7 +16,7 @@ import { calculatePercent } from '../revision/progress';
 
 type FindQuestion = (questionId: string) => Question | undefined;
 
-export interface MarkedAnswer {
+export interface ScoredAnswer {
   questionNumber: number;
   /** `undefined` if the question has been withdrawn. */
   question: Question | undefined;
@@ -32,7 +32,7 @@ export interface TopicScore {
   correctPercent: number;
 }
 
-export function markAnswers(mockTest: MockTest, findQuestion: FindQuestion): MarkedAnswer[] {
+export function scoreAnswers(mockTest: MockTest, findQuestion: FindQuestion): ScoredAnswer[] {
   return mockTest.questionIds.map((questionId, index) => {
     const question = findQuestion(questionId);
     const chosenIndex = mockTest.answers[index];
@@ -55,7 +55,7 @@ export function scoreMockTest(
 ): { finishedMockTest: FinishedMockTest; attempts: Attempt[] } {
   const { id: sessionId, bank } = mockTest;
   const answeredAt = min([now, getDeadline(mockTest)]).toISOString();
-  const attempts = markAnswers(mockTest, findQuestion).flatMap(({ question, chosenIndex }) =>
+  const attempts = scoreAnswers(mockTest, findQuestion).flatMap(({ question, chosenIndex }) =>
     question && chosenIndex !== null
       ? [createAttempt({ sessionId, question, bank, chosenIndex, mode: 'mock', answeredAt })]
       : [],
@@ -72,8 +72,8 @@ export function scoreMockTest(
 }
 
 /** Returns the score in each topic, weakest first. Withdrawn questions are omitted. */
-export function calculateTopicScores(markedAnswers: readonly MarkedAnswer[]): TopicScore[] {
-  const marks = markedAnswers.flatMap(({ question, isCorrect }) =>
+export function calculateTopicScores(scoredAnswers: readonly ScoredAnswer[]): TopicScore[] {
+  const marks = scoredAnswers.flatMap(({ question, isCorrect }) =>
     question ? [{ topicId: question.topicId, isCorrect }] : [],
   );
   return [...groupItems(marks, (mark) => mark.topicId)]

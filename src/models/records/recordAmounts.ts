@@ -22,7 +22,7 @@ interface AmountText<Unit extends AmountUnit> {
 export const PRODUCT_SUBUNITS = { L: 'mL', kg: 'g' } as const;
 
 /** In L/ha or kg/ha. It gives "0.75 L/ha" and "30 g/ha", as labels state them. */
-const MIN_BASE_UNIT_DOSE = 0.1;
+const SUBUNIT_DOSE_THRESHOLD = 0.1;
 
 /** Multiplies in decimal arithmetic, so that 5 L/ha × 0.035 ha is exactly 0.175 L. */
 export function calculateTotalProduct(dosePerHa: number, areaHa: number): number {
@@ -34,7 +34,7 @@ export function isTotalCalculated(product: AppliedProduct, areaHa: number): bool
 }
 
 /** Returns the liquid or solid counterpart of `unit` that belongs to `doseUnit`: g for mL, kg for L. */
-export function matchDoseUnit(unit: ProductUnit, doseUnit: DoseUnit): ProductUnit {
+export function getCompatibleUnit(unit: ProductUnit, doseUnit: DoseUnit): ProductUnit {
   return unit === getBaseUnit(unit) ? doseUnit : PRODUCT_SUBUNITS[doseUnit];
 }
 
@@ -47,8 +47,8 @@ export function getAreaText({ areaHa, typedAreaUnit }: Area): AmountText<AreaUni
 }
 
 export function getDoseText({ dosePerHa, doseUnit, typedDoseUnit }: AppliedProduct): AmountText<ProductUnit> {
-  const defaultUnit = dosePerHa < MIN_BASE_UNIT_DOSE ? PRODUCT_SUBUNITS[doseUnit] : doseUnit;
-  return toAmountText(dosePerHa, matchDoseUnit(typedDoseUnit ?? defaultUnit, doseUnit));
+  const defaultUnit = dosePerHa < SUBUNIT_DOSE_THRESHOLD ? PRODUCT_SUBUNITS[doseUnit] : doseUnit;
+  return toAmountText(dosePerHa, getCompatibleUnit(typedDoseUnit ?? defaultUnit, doseUnit));
 }
 
 /** `totalProduct` is in `doseUnit`. Without `preferredUnit`, a total below 1 is given in mL or g. */
@@ -58,7 +58,7 @@ export function getTotalText(
   preferredUnit?: ProductUnit | null,
 ): AmountText<ProductUnit> {
   const defaultUnit = totalProduct < 1 ? PRODUCT_SUBUNITS[doseUnit] : doseUnit;
-  return toAmountText(totalProduct, matchDoseUnit(preferredUnit ?? defaultUnit, doseUnit));
+  return toAmountText(totalProduct, getCompatibleUnit(preferredUnit ?? defaultUnit, doseUnit));
 }
 
 export function formatAmountText({ text, unit }: AmountText<AmountUnit>): string {

@@ -29,7 +29,7 @@ function selectUnseenQuestions(questions: readonly Question[], latestAttempts: L
 }
 
 /** Splits the correctly answered questions by whether they are due at `now`, earliest due date first. */
-function splitByDueDate(
+function partitionQuestionsByDueDate(
   questions: readonly Question[],
   attempts: readonly Attempt[],
   now: Date,
@@ -53,7 +53,7 @@ export function selectDailyQuestions({ questions, attempts, testDate, now }: Stu
   const candidates: Record<DailyReason, Question[]> = {
     mistake: selectMissedQuestions(questions, latestAttempts),
     unseen: selectUnseenQuestions(questions, latestAttempts),
-    ...splitByDueDate(questions, attempts, now),
+    ...partitionQuestionsByDueDate(questions, attempts, now),
   };
   const priority = getDaysLeft(testDate, now) === null ? DEFAULT_PRIORITY : PRIORITY_BEFORE_TEST;
   return priority

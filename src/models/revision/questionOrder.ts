@@ -4,7 +4,10 @@ import type { LatestAttempts } from './progress';
 import type { Question } from '../content/question';
 
 /** Returns unanswered questions first, then the rest from least to most recently answered. */
-export function sortForPractice(questions: readonly Question[], latestAttempts: LatestAttempts): Question[] {
+export function sortPracticeQuestions(
+  questions: readonly Question[],
+  latestAttempts: LatestAttempts,
+): Question[] {
   const getAnsweredAt = ({ id }: Question): string => latestAttempts.get(id)?.answeredAt ?? '';
   return [...questions].sort((first, second) => compareStrings(getAnsweredAt(first), getAnsweredAt(second)));
 }
@@ -15,5 +18,5 @@ export function selectMissedQuestions(
   latestAttempts: LatestAttempts,
 ): Question[] {
   const missedQuestions = questions.filter(({ id }) => latestAttempts.get(id)?.correct === false);
-  return sortForPractice(missedQuestions, latestAttempts);
+  return sortPracticeQuestions(missedQuestions, latestAttempts);
 }

@@ -12,7 +12,7 @@ export interface Readiness {
   weakTopics: WeakTopic[];
   /** The number of passes among the last `REQUIRED_PASS_COUNT` mock tests. */
   recentPassCount: number;
-  hasSeenEnough: boolean;
+  hasRequiredCoverage: boolean;
   hasNoWeakTopic: boolean;
   hasPassedRecentMocks: boolean;
   isReady: boolean;
@@ -32,7 +32,7 @@ export function calculateReadiness(
   const recentPassCount = recentMockTests.filter((mockTest) => mockTest.passed).length;
 
   const criteria = {
-    hasSeenEnough: seenPercent >= REQUIRED_SEEN_PERCENT,
+    hasRequiredCoverage: seenPercent >= REQUIRED_SEEN_PERCENT,
     hasNoWeakTopic: weakTopics.length === 0,
     hasPassedRecentMocks: recentPassCount === REQUIRED_PASS_COUNT,
   };

@@ -1,8 +1,9 @@
 import type { ActiveVerification, ProductId, Verification } from '@/src/models/entitlement';
-import type { Product } from '@/src/models/product';
+import type { SubscriptionProduct } from '@/src/models/subscriptionProduct';
 
 /** `'unavailable'` means that this device or account cannot buy, for example while signed out. */
-export type ProductsResult = { status: 'loaded'; products: Product[] } | { status: 'unavailable' | 'failed' };
+export type ProductsResult =
+  { status: 'loaded'; products: SubscriptionProduct[] } | { status: 'unavailable' | 'failed' };
 
 /** `'alreadyOwned'` means that the account has a subscription that gives no access, such as one on hold. */
 export type ExistingPurchase = ActiveVerification | { status: 'pending' | 'alreadyOwned' };

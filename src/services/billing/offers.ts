@@ -1,5 +1,5 @@
 import type { ProductId } from '@/src/models/entitlement';
-import { parseBillingPeriod, type Product } from '@/src/models/product';
+import { parseBillingPeriod, type SubscriptionProduct } from '@/src/models/subscriptionProduct';
 
 import type { NativeOffer } from './nativeBillingModule';
 
@@ -16,7 +16,10 @@ export function findBaseOffer(offers: readonly NativeOffer[], productId: Product
 }
 
 /** Returns `null` if `offers` has no base offer with a valid period for `productId`. */
-export function buildProduct(offers: readonly NativeOffer[], productId: ProductId): Product | null {
+export function buildProduct(
+  offers: readonly NativeOffer[],
+  productId: ProductId,
+): SubscriptionProduct | null {
   const offer = findBaseOffer(offers, productId);
   const period = offer && parseBillingPeriod(offer.billingPeriod);
   return period ? { id: productId, displayPrice: offer.displayPrice, period } : null;

@@ -14,7 +14,7 @@ const PLANT_X_POSITIONS = [188, 208, 228, 248, 268];
 const PLANTS_PATH = PLANT_X_POSITIONS.map((x) => `M${x} 122v-16m0 14l-7-10m7 10l7-10`).join('');
 
 /** A cross-section of a watercourse, its bank, the unsprayed strip and the treated plants. */
-function BankProfile({ bufferLabel }: { bufferLabel: string }): ReactElement {
+function WatercourseCrossSection({ bufferLabel }: { bufferLabel: string }): ReactElement {
   const colors = useColors();
   return (
     <>
@@ -48,7 +48,7 @@ export function BufferZoneDiagram(): ReactElement {
   const boomPath = 'M196 58H278M203 58V66M253 58V66';
   return (
     <>
-      <BankProfile bufferLabel="Buffer" />
+      <WatercourseCrossSection bufferLabel="Buffer" />
       <SprayFans d="M203 68 179 104H227ZM253 68 229 104H277Z" />
       <Outline d={boomPath} strokeWidth={4} />
       <DiagramLabel x={232} y={46}>
@@ -63,7 +63,7 @@ export function KnapsackBufferDiagram(): ReactElement {
   const heightArrowPath = 'M228 62V102M223 68 228 62 233 68M223 96 228 102 233 96';
   return (
     <>
-      <BankProfile bufferLabel="1 m" />
+      <WatercourseCrossSection bufferLabel="1 m" />
       <SprayFans d="M200 61 179 104H221Z" />
       <Outline d={lancePath} strokeWidth={4} />
       <Outline d={heightArrowPath} />

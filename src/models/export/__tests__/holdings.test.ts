@@ -2,7 +2,7 @@ import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
 
 import { listHoldings, searchHoldings } from '../holdings';
 
-function listHoldingsOf(spellings: (string | undefined)[]) {
+function buildHoldings(spellings: (string | undefined)[]) {
   return listHoldings(spellings.map((holding) => buildApplicationRecord({ holding })));
 }
 
@@ -15,35 +15,32 @@ describe('listHoldings', () => {
     ['Tŷ Gwyn', 'Ty Gwyn'],
     ['St Mary’s', "St Mary's"],
   ])('counts "%s" and "%s" as one holding', (...spellings) => {
-    expect(listHoldingsOf(spellings).map(({ records }) => records.length)).toEqual([2]);
+    expect(buildHoldings(spellings).map(({ records }) => records.length)).toEqual([2]);
   });
 
   it.each([
     ['Hill Farm', 'Mill Farm'],
     ['Unit 1 2 High Street', 'Unit 12 High Street'],
   ])('counts "%s" and "%s" as two holdings', (...spellings) => {
-    expect(listHoldingsOf(spellings)).toHaveLength(2);
+    expect(buildHoldings(spellings)).toHaveLength(2);
   });
 
   it('names a holding by its most frequent spelling', () => {
-    expect(listHoldingsOf(['hill farm', 'Hill Farm', 'Hill Farm'])[0].name).toBe('Hill Farm');
+    expect(buildHoldings(['hill farm', 'Hill Farm', 'Hill Farm'])[0].name).toBe('Hill Farm');
   });
 
   it('sorts holdings without regard to case', () => {
-    expect(listHoldingsOf(['Oak Farm', 'ash farm']).map(({ name }) => name)).toEqual([
-      'ash farm',
-      'Oak Farm',
-    ]);
+    expect(buildHoldings(['Oak Farm', 'ash farm']).map(({ name }) => name)).toEqual(['ash farm', 'Oak Farm']);
   });
 
   it('omits records without a holding', () => {
-    expect(listHoldingsOf([undefined])).toEqual([]);
+    expect(buildHoldings([undefined])).toEqual([]);
   });
 });
 
 describe('searchHoldings', () => {
   it.each(['hill top', 'HILLTOP', 'farm hill '])('finds "Hill Top Farm" by "%s"', (query) => {
-    const holdings = listHoldingsOf(['Hill Top Farm', 'Oak Farm']);
+    const holdings = buildHoldings(['Hill Top Farm', 'Oak Farm']);
 
     expect(searchHoldings(holdings, query).map(({ name }) => name)).toEqual(['Hill Top Farm']);
   });

@@ -15,22 +15,22 @@ type PdfColumn = { header: string; width: number } & (
   | { getProductText(product: AppliedProduct): Paragraphs }
 );
 
-function formatWithUnit(value: number | undefined, unit: string): string | undefined {
+function formatRoundedMeasurement(value: number | undefined, unit: string): string | undefined {
   return value === undefined
     ? undefined
     : `${formatDecimal(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)))} ${unit}`;
 }
 
-function formatInDisplayUnit(baseValue: number | undefined, baseUnit: BaseUnit): string | undefined {
+function formatDisplayAmount(baseValue: number | undefined, baseUnit: BaseUnit): string | undefined {
   if (baseValue === undefined) {
     return undefined;
   }
   const { value, unit } = convertToDisplayUnit(baseValue, baseUnit);
-  return formatWithUnit(value, unit);
+  return formatRoundedMeasurement(value, unit);
 }
 
 function formatWind({ windSpeedKmh, windDirection }: ApplicationRecord): string {
-  return [formatWithUnit(windSpeedKmh, 'km/h'), windDirection && `from ${windDirection}`]
+  return [formatRoundedMeasurement(windSpeedKmh, 'km/h'), windDirection && `from ${windDirection}`]
     .filter(Boolean)
     .join(' ');
 }
@@ -59,22 +59,22 @@ export const PDF_COLUMNS: PdfColumn[] = [
   {
     header: 'Dose of product applied',
     width: 39,
-    getProductText: (product) => [formatWithUnit(product.dosePerHa, `${product.doseUnit}/ha`)],
+    getProductText: (product) => [formatRoundedMeasurement(product.dosePerHa, `${product.doseUnit}/ha`)],
   },
   {
     header: 'Volume applied',
     width: 39,
-    getRecordText: (record) => [formatWithUnit(record.waterVolLHa, 'L/ha')],
+    getRecordText: (record) => [formatRoundedMeasurement(record.waterVolLHa, 'L/ha')],
   },
   {
     header: 'Total amount of product used',
     width: 39,
-    getProductText: (product) => [formatInDisplayUnit(product.totalProduct, product.doseUnit)],
+    getProductText: (product) => [formatDisplayAmount(product.totalProduct, product.doseUnit)],
   },
   {
     header: 'Total area treated',
     width: 39,
-    getRecordText: (record) => [formatInDisplayUnit(record.areaHa, 'ha')],
+    getRecordText: (record) => [formatDisplayAmount(record.areaHa, 'ha')],
   },
   { header: 'Start time', width: 25.5, getRecordText: (record) => [record.startTime] },
   { header: 'Finish time', width: 25.5, getRecordText: (record) => [record.endTime] },

@@ -47,13 +47,13 @@ describe('scoreMockTest', () => {
 
 describe('calculateTopicScores', () => {
   it('lists the weakest topic first', () => {
-    const markedAnswers = [
+    const scoredAnswers = [
       { question: { topicId: 'pa1-01' }, isCorrect: true },
       { question: { topicId: 'pa1-02' }, isCorrect: true },
       { question: { topicId: 'pa1-02' }, isCorrect: false },
     ];
 
-    expect(calculateTopicScores(markedAnswers)).toEqual([
+    expect(calculateTopicScores(scoredAnswers)).toEqual([
       { topicId: 'pa1-02', correctCount: 1, questionCount: 2, correctPercent: 50 },
       { topicId: 'pa1-01', correctCount: 1, questionCount: 1, correctPercent: 100 },
     ]);

@@ -34,7 +34,7 @@ describe('calculateReadiness', () => {
   });
 
   it.each([
-    ['under 80% seen', { seenCount: 319 }, 'hasSeenEnough'],
+    ['under 80% seen', { seenCount: 319 }, 'hasRequiredCoverage'],
     ['a weak topic', { laterAttempts: buildTopicAttempts('pa1-01', 0, 8) }, 'hasNoWeakTopic'],
     ['only two passes', { mockScores: [40, 40] }, 'hasPassedRecentMocks'],
     ['a failed test among the last three', { mockScores: [40, 27, 40, 40] }, 'hasPassedRecentMocks'],

@@ -5,8 +5,8 @@ import { launchStores } from '@/dev/launchStores';
 import { buildApplicationRecord, buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
 import { buildAttempts } from '@/dev/sampleData/attempts';
 import { buildBackupText } from '@/dev/sampleData/backup';
-import { buildFullUser } from '@/dev/sampleData/fullUser';
 import { buildRunningMockTest } from '@/dev/sampleData/mockTests';
+import { buildPopulatedUser } from '@/dev/sampleData/populatedUser';
 import { parseBackup } from '@/src/models/backup/parseBackup';
 
 import { loadBackupStores } from '../loadBackupStores';
@@ -30,8 +30,8 @@ describe('restoreBackup', () => {
     ['takes the later edit from the backup', olderRecord, newerRecord, [newerRecord]],
     ['keeps the later edit on the phone', newerRecord, olderRecord, [newerRecord]],
     ['keeps an entry that the backup lacks', otherRecord, olderRecord, [otherRecord, olderRecord]],
-  ])('%s', async (_, phoneRecord, backupRecord, expectedRecords) => {
-    const services = createMemoryServices({ applicationRecords: [phoneRecord] });
+  ])('%s', async (_, localRecord, backupRecord, expectedRecords) => {
+    const services = createMemoryServices({ applicationRecords: [localRecord] });
 
     const stores = await restoreUser({ applicationRecords: [backupRecord] }, services);
 
@@ -39,23 +39,23 @@ describe('restoreBackup', () => {
   });
 
   it('keeps a preference that the phone has', async () => {
-    const stores = await restoreUser(buildFullUser(), createMemoryServices({ route: 'rodent' }));
+    const stores = await restoreUser(buildPopulatedUser(), createMemoryServices({ route: 'rodent' }));
 
     expect(stores.profile.getState().value.route).toBe('rodent');
   });
 
   it('adds a preference that the phone lacks', async () => {
-    const stores = await restoreUser(buildFullUser(), createMemoryServices({ route: 'rodent' }));
+    const stores = await restoreUser(buildPopulatedUser(), createMemoryServices({ route: 'rodent' }));
 
-    expect(stores.cpdScheme.getState().value).toEqual(buildFullUser().cpdScheme);
+    expect(stores.cpdScheme.getState().value).toEqual(buildPopulatedUser().cpdScheme);
   });
 
   it('restores records over the free limit', async () => {
-    expect((await restoreUser(buildFullUser())).applicationRecords.getState().items).toHaveLength(7);
+    expect((await restoreUser(buildPopulatedUser())).applicationRecords.getState().items).toHaveLength(7);
   });
 
   it('does not transfer the entitlement', async () => {
-    expect((await restoreUser(buildFullUser())).entitlement.getState().getIsPro()).toBe(false);
+    expect((await restoreUser(buildPopulatedUser())).entitlement.getState().getIsPro()).toBe(false);
   });
 
   it('does not transfer a running mock test', async () => {
@@ -66,10 +66,10 @@ describe('restoreBackup', () => {
 
   it('changes nothing when run twice', async () => {
     const services = createMemoryServices({ route: null });
-    await restoreUser(buildFullUser(), services);
+    await restoreUser(buildPopulatedUser(), services);
     const expectedEntries = new Map(services.storage.entries);
 
-    await restoreUser(buildFullUser(), services);
+    await restoreUser(buildPopulatedUser(), services);
 
     expect(services.storage.entries).toEqual(expectedEntries);
   });

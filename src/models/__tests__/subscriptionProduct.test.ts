@@ -1,4 +1,4 @@
-import { formatRenewalPrice, parseBillingPeriod } from '../product';
+import { formatRenewalPrice, parseBillingPeriod } from '../subscriptionProduct';
 
 describe('parseBillingPeriod', () => {
   it.each([

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { PracticeRound, type PracticeRoundProps } from './PracticeRound';
 
 /** Asks `questions`, then the missed ones in further rounds for as long as the user chooses. */
-export function PracticeRounds({
+export function PracticeFlow({
   questions,
   renderPinnedLabel,
 }: Omit<PracticeRoundProps, 'onRepeat'>): ReactElement {

@@ -4,8 +4,8 @@ import { Text } from 'react-native-paper';
 
 import { spacing } from '@/src/themes/spacing';
 
-import { SecondaryText } from '../layout/SecondaryText';
-import { SurfaceCard } from '../layout/SurfaceCard';
+import { SecondaryText } from './SecondaryText';
+import { SurfaceCard } from './SurfaceCard';
 
 interface ValueListProps {
   /** A row whose `value` is `undefined` is omitted. */

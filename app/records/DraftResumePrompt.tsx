@@ -10,7 +10,7 @@ import { useLoadedStore } from '@/src/hooks/useLoadedStore';
 
 import { useEntryGate } from '../navigation/useEntryGate';
 
-interface DraftOfferProps {
+interface DraftResumePromptProps {
   /** Limits the offer to a draft of this record. */
   recordId?: string;
   /** Not called for a draft that would add a record over the free limit: the Paywall opens instead. */
@@ -19,11 +19,15 @@ interface DraftOfferProps {
 }
 
 /** Offers to resume or discard the stored draft, if there is one. */
-export function DraftOffer({ recordId, onResume, onDiscarded }: DraftOfferProps): ReactElement | null {
+export function DraftResumePrompt({
+  recordId,
+  onResume,
+  onDiscarded,
+}: DraftResumePromptProps): ReactElement | null {
   const { applicationRecords, recordDraft } = useStores();
   const { items: records } = useLoadedStore(applicationRecords);
   const draftState = useLoadedStore(recordDraft);
-  const openIfAllowed = useEntryGate('applicationRecords', applicationRecords);
+  const openEditorIfAllowed = useEntryGate('applicationRecords', applicationRecords);
   const discardAction = useAsyncAction(async () => {
     await draftState.setValue(null);
     onDiscarded?.();
@@ -59,7 +63,7 @@ export function DraftOffer({ recordId, onResume, onDiscarded }: DraftOfferProps)
   return (
     <DraftCard
       {...pendingDraft}
-      onResume={pendingDraft.kind === 'edit' ? resumeDraft : () => openIfAllowed(resumeDraft)}
+      onResume={pendingDraft.kind === 'edit' ? resumeDraft : () => openEditorIfAllowed(resumeDraft)}
       onDiscard={discardAction.runAction}
     />
   );

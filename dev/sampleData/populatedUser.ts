@@ -5,7 +5,7 @@ import { buildFinishedMockTests } from './mockTests';
 import type { SampleUser } from './user';
 
 /** Returns a subscriber with data in every store that a backup holds. */
-export function buildFullUser(): SampleUser {
+export function buildPopulatedUser(): SampleUser {
   return {
     route: 'pa6a',
     isPro: true,

@@ -6,14 +6,17 @@ interface BillingPeriod {
 }
 
 /** A subscription as the store sells it. */
-export interface Product {
+export interface SubscriptionProduct {
   id: ProductId;
   /** The full renewal price, formatted by the store in the account's currency. */
   displayPrice: string;
   period: BillingPeriod;
 }
 
-export const PRODUCT_NAMES: Record<ProductId, string> = { full_monthly: 'Monthly', full_yearly: 'Yearly' };
+export const SUBSCRIPTION_NAMES: Record<ProductId, string> = {
+  full_monthly: 'Monthly',
+  full_yearly: 'Yearly',
+};
 
 const UNITS_BY_DESIGNATOR: Record<string, BillingPeriod['unit']> = {
   D: 'day',
@@ -29,7 +32,7 @@ export function parseBillingPeriod(isoPeriod: string): BillingPeriod | null {
 }
 
 /** Formats the renewal price as "£4.99 a month" or "£12.99 every 3 months". */
-export function formatRenewalPrice({ displayPrice, period }: Product): string {
+export function formatRenewalPrice({ displayPrice, period }: SubscriptionProduct): string {
   return period.count === 1
     ? `${displayPrice} a ${period.unit}`
     : `${displayPrice} every ${period.count} ${period.unit}s`;
