@@ -21,13 +21,20 @@ interface CalculatorResultsProps {
 }
 
 export function CalculatorResults({ calculatorId, output }: CalculatorResultsProps): ReactElement {
-  const { calculation, resultGroups, recordPrefill } = output;
+  const { calculation, resultGroups, hasHighDose, recordPrefill } = output;
   const openCalculator = useOpenCalculator();
   const addRecord = useAddRecord();
   useAnnouncement(formatResultGroups(resultGroups));
 
   return (
     <View style={styles.results}>
+      {hasHighDose && (
+        <StatusCard
+          tone="error"
+          title="That is a very high dose"
+          message="Check the unit. Does the label say mL or g, not L or kg?"
+        />
+      )}
       {resultGroups.map((group) => (
         <ResultCard key={group.title} group={group} />
       ))}

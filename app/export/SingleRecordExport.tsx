@@ -7,7 +7,11 @@ import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
 import { formatDate } from '@/src/models/dates';
 import { selectSingleRecord } from '@/src/models/export/recordSelection';
-import { type ApplicationRecord, formatSite } from '@/src/models/records/applicationRecord';
+import {
+  type ApplicationRecord,
+  formatProductNames,
+  formatSite,
+} from '@/src/models/records/applicationRecord';
 
 import { ExportButtons } from './ExportButtons';
 import { FormatGuide } from './FormatGuide';
@@ -28,7 +32,7 @@ export function SingleRecordExport({ record }: { record: ApplicationRecord | und
         <Text variant="titleMedium">
           {[formatDate(record.date), formatSite(record)].filter(Boolean).join(' · ')}
         </Text>
-        <SecondaryText>{record.products.map(({ product }) => product).join(' + ')}</SecondaryText>
+        <SecondaryText>{formatProductNames(record)}</SecondaryText>
       </SurfaceCard>
       <FormatGuide />
     </ScrollScreen>

@@ -1,4 +1,4 @@
-import { type Pictogram, PICTOGRAM_IDS, type PictogramId } from '@/src/models/content/pictogram';
+import type { Pictogram, PictogramId } from '@/src/models/content/pictogram';
 
 // CLP prescribes these colours, so they do not follow the app's theme.
 const DIAMOND = '<path d="M50 5 95 50 50 95 5 50Z" fill="#fff" stroke="#e30613" stroke-width="6.5"/>';
@@ -88,5 +88,3 @@ export function getPictogram(id: PictogramId): Pictogram {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${DIAMOND}<g fill="#000">${symbol}</g></svg>`;
   return { id, name, svg };
 }
-
-export const pictograms: readonly Pictogram[] = PICTOGRAM_IDS.map(getPictogram);

@@ -1,9 +1,12 @@
 import Big from 'big.js';
 
+export const PRODUCT_UNITS = ['L', 'mL', 'kg', 'g'] as const;
+export const AREA_UNITS = ['m²', 'ha'] as const;
+
 /** The units in which amounts are calculated and stored. */
 export type BaseUnit = 'L' | 'kg' | 'ha';
-export type ProductUnit = 'L' | 'mL' | 'kg' | 'g';
-export type AreaUnit = 'ha' | 'm²';
+export type ProductUnit = (typeof PRODUCT_UNITS)[number];
+export type AreaUnit = (typeof AREA_UNITS)[number];
 /** The units in which amounts are typed and displayed. */
 export type AmountUnit = ProductUnit | AreaUnit;
 export type RateUnit = 'L/ha' | 'L/min' | 'km/h';
@@ -17,7 +20,7 @@ const UNIT_DEFINITIONS = {
   'm²': { baseUnit: 'ha', unitsPerBaseUnit: 10_000 },
 } as const satisfies Record<AmountUnit, { baseUnit: BaseUnit; unitsPerBaseUnit: number }>;
 
-const SUBUNITS: Record<BaseUnit, AmountUnit> = { L: 'mL', kg: 'g', ha: 'm²' };
+export const SUBUNITS = { L: 'mL', kg: 'g', ha: 'm²' } as const;
 
 export function getBaseUnit<Unit extends AmountUnit>(
   unit: Unit,
@@ -38,12 +41,20 @@ export function convertFromBaseUnit(baseValue: number, unit: AmountUnit): number
   return new Big(baseValue).times(getUnitsPerBaseUnit(unit)).toNumber();
 }
 
-/** Converts an amount below 1 L, 1 kg or 1 ha to mL, g or m², without rounding. */
+/** Returns mL, g or m² for an amount below 1 L, 1 kg or 1 ha. */
+export function getDisplayUnit<Unit extends BaseUnit>(
+  baseValue: number,
+  baseUnit: Unit,
+): Unit | (typeof SUBUNITS)[Unit] {
+  return baseValue < 1 ? SUBUNITS[baseUnit] : baseUnit;
+}
+
+/** Converts without rounding. */
 export function convertToDisplayUnit(
   baseValue: number,
   baseUnit: BaseUnit,
 ): { value: number; unit: AmountUnit } {
-  const unit = baseValue < 1 ? SUBUNITS[baseUnit] : baseUnit;
+  const unit = getDisplayUnit(baseValue, baseUnit);
   return { value: convertFromBaseUnit(baseValue, unit), unit };
 }
 

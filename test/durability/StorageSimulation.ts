@@ -116,7 +116,10 @@ export class StorageSimulation {
    * rejects, each change may have been stored whole or not at all, so the model takes those that were.
    */
   private async applyWrite(changes, write) {
-    const [{ status }] = await Promise.allSettled([write]);
+    const [{ status, reason }] = await Promise.allSettled([write]);
+    if (status === 'rejected' && !reason.message.startsWith('Injected')) {
+      throw reason;
+    }
     const storedItems = status === 'rejected' ? await this.readStoredItems() : changes;
     for (const [id, item] of changes) {
       if (item && isDeepStrictEqual(storedItems.get(id), item)) {

@@ -5,6 +5,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper';
 import { formatDate } from '@/src/models/dates';
 import {
   type ApplicationRecord,
+  formatProductNames,
   formatSite,
   getMissingDetails,
 } from '@/src/models/records/applicationRecord';
@@ -26,7 +27,7 @@ export function RecordCard({ record, onOpen, onRepeat }: RecordCardProps): React
   const colors = useColors();
   const site = formatSite(record) || 'No site';
   const dateText = [formatDate(record.date), record.startTime].filter(Boolean).join(', ');
-  const productNames = record.products.map(({ product }) => product).join(' + ');
+  const productNames = formatProductNames(record);
   const jobDetails = [record.crop, formatAmountText(getAreaText(record)), record.operator].filter(Boolean);
   const isIncomplete = getMissingDetails(record).length > 0;
   const labelParts = [site, dateText, productNames, ...jobDetails, isIncomplete && 'incomplete'];

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { getCalculatedTotal, getTypedTotal } from '@/src/forms/records/productTotal';
+import { getCalculatedTotal, getTypedTotal, isTypedTotalImplausible } from '@/src/forms/records/productTotal';
 import { BLANK_PRODUCT, type RecordValues } from '@/src/forms/records/recordValues';
-import { getBaseUnit } from '@/src/models/amounts';
-import { formatAmountText, PRODUCT_SUBUNITS } from '@/src/models/records/recordAmounts';
+import { getBaseUnit, SUBUNITS } from '@/src/models/amounts';
+import { formatAmountText } from '@/src/models/records/recordAmounts';
 
 import { ActionButton } from '../controls/ActionButton';
+import { StatusCard } from '../feedback/StatusCard';
 import { FieldFrame } from '../form/FieldFrame';
 import { QuantityInput } from '../form/QuantityInput';
 
@@ -27,7 +28,7 @@ export function TotalField({
   const dose = useWatch<RecordValues, `${ProductPath}.dose`>({ name: `${productPath}.dose` });
   const area = useWatch<RecordValues, 'area'>({ name: 'area' });
 
-  const typedTotal = getTypedTotal({ dose, total });
+  const typedTotal = getTypedTotal({ dose, total }, area);
   const calculatedTotal = getCalculatedTotal({ dose, total }, area);
   const { text, unit } = typedTotal ?? calculatedTotal;
   const doseUnit = getBaseUnit(dose.unit);
@@ -43,11 +44,14 @@ export function TotalField({
         label={label}
         text={text}
         unit={unit}
-        units={[doseUnit, PRODUCT_SUBUNITS[doseUnit]]}
+        units={[doseUnit, SUBUNITS[doseUnit]]}
         isInvalid={fieldState.invalid}
         onChangeText={(nextText) => onChange({ text: nextText, unit })}
         onChangeUnit={(nextUnit) => onChange({ ...total, unit: nextUnit })}
       />
+      {isTypedTotalImplausible({ dose, total }, area) && (
+        <StatusCard tone="warning" title="Check the unit" message="This total is far from dose × area." />
+      )}
       {typedTotal && calculatedTotal.text !== '' && (
         <ActionButton
           label={`Use dose × area: ${formatAmountText(calculatedTotal)}`}

@@ -48,10 +48,12 @@ export const EMPTY_CALCULATOR_VALUES: CalculatorFormValues = {
 };
 
 export function toPrefillValues(prefill: CalculatorPrefill): Partial<CalculatorFormValues> {
-  return Object.fromEntries(
+  const values = Object.fromEntries(
     Object.entries<number | undefined>(prefill).map(([name, value]) => [
       name,
       value === undefined ? '' : toNumberText(roundPrefillValue(value)),
     ]),
   );
+  // A dilution has no application volume field, so it would hide the value.
+  return 'volumeLHa' in prefill ? { ...values, doseBasis: 'perHectare' } : values;
 }

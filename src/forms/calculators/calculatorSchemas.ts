@@ -14,11 +14,12 @@ import {
   type CalculatorId,
 } from '@/src/models/calculators';
 import type { AreaInputs, Dose } from '@/src/models/calculators/areaAmounts';
-import { findExcessProductIndex } from '@/src/models/calculators/concentration';
+import { isHighDose } from '@/src/models/calculators/concentration';
 import { createRecordPrefill } from '@/src/models/calculators/prefill';
 import { groupTankMixResults, type ResultGroup } from '@/src/models/calculators/resultGroups';
 import { MAX_PRODUCT_NAME_LENGTH, type RecordPrefill } from '@/src/models/records/applicationRecord';
 
+import { checkConcentration } from '../checkConcentration';
 import {
   createNumberRule,
   createOptionalQuantityRule,
@@ -32,6 +33,7 @@ import type { CalculatorFormValues } from './calculatorFormValues';
 export interface CalculatorOutput {
   calculation: Calculation;
   resultGroups: ResultGroup[];
+  hasHighDose?: boolean;
   recordPrefill?: RecordPrefill;
 }
 
@@ -62,41 +64,25 @@ function toOutput(calculation: Calculation): CalculatorOutput {
   return { calculation, resultGroups: [{ title: 'Result', results: calculation.results }] };
 }
 
-/** Adds an issue at `getPath(index)` if the amount at `index` does not fit in `sprayL` litres of spray. */
-function checkConcentration(
-  amounts: Quantity<ProductUnit>[],
-  sprayL: number,
-  context: z.RefinementCtx,
-  getPath: (index: number) => (string | number)[],
-): void {
-  const index = findExcessProductIndex(amounts, sprayL);
-  if (index !== -1) {
-    const message = 'That is more product than the spray can hold. Check the numbers and the unit.';
-    context.addIssue({ code: 'custom', message, path: getPath(index) });
-  }
-}
-
 const dosePerTankSchema = z
   .object({ doseBasis: z.literal('perHectare'), dose, fillL, volumeLHa })
   .transform((inputs, context) => {
     checkConcentration([inputs.dose], inputs.volumeLHa, context, () => ['dose']);
-    return calculateProductPerTank({
+    const calculation = calculateProductPerTank({
       ...toDose(inputs.dose),
       tankL: inputs.fillL,
       volumeLHa: inputs.volumeLHa,
     });
+    return { ...toOutput(calculation), hasHighDose: isHighDose(inputs.dose) };
   });
 
 const dilutionPerTankSchema = z
   .object({ doseBasis: z.literal('dilution'), dilutionProduct, dilutionWaterL, fillL })
   .transform(({ dilutionProduct: product, dilutionWaterL: waterL, fillL: tankL }, context) => {
     checkConcentration([product], waterL, context, () => ['dilutionProduct']);
-    return calculateProductForDilution({
-      productAmount: product.value,
-      productUnit: product.unit,
-      waterL,
-      tankL,
-    });
+    return toOutput(
+      calculateProductForDilution({ productAmount: product.value, productUnit: product.unit, waterL, tankL }),
+    );
   });
 
 const tankMixSchema = z.object({ fillL, volumeLHa, jobArea, products }).transform((values, context) => {
@@ -112,6 +98,7 @@ const tankMixSchema = z.object({ fillL, volumeLHa, jobArea, products }).transfor
   return {
     calculation,
     resultGroups: groupTankMixResults(calculation),
+    hasHighDose: doses.some(isHighDose),
     recordPrefill: createRecordPrefill(inputs, calculation),
   };
 });
@@ -133,12 +120,10 @@ export const CALCULATOR_SCHEMAS: Record<
       calculateWaterForArea({ volumeLHa: inputs.volumeLHa, ...toAreaInputs(inputs.area) }),
     )
     .transform(toOutput),
-  productForArea: z
-    .object({ dose, area })
-    .transform((inputs) => calculateProductForArea({ ...toDose(inputs.dose), ...toAreaInputs(inputs.area) }))
-    .transform(toOutput),
-  productPerTank: z
-    .discriminatedUnion('doseBasis', [dosePerTankSchema, dilutionPerTankSchema])
-    .transform(toOutput),
+  productForArea: z.object({ dose, area }).transform((inputs) => ({
+    ...toOutput(calculateProductForArea({ ...toDose(inputs.dose), ...toAreaInputs(inputs.area) })),
+    hasHighDose: isHighDose(inputs.dose),
+  })),
+  productPerTank: z.discriminatedUnion('doseBasis', [dosePerTankSchema, dilutionPerTankSchema]),
   tankMix: tankMixSchema,
 };

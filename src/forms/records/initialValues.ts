@@ -1,7 +1,8 @@
 import type { ApplicationRecord, RecordPrefill } from '@/src/models/records/applicationRecord';
 import { getAreaText, getDoseText } from '@/src/models/records/recordAmounts';
 
-import { BLANK_PRODUCT, type RecordValues, toRecordValues } from './recordValues';
+import { calculateTotalValue } from './productTotal';
+import { BLANK_PRODUCT, type ProductValues, type RecordValues, toRecordValues } from './recordValues';
 import { toNumberText } from '../numberRules';
 
 /** The fields that describe one visit, which a repeat job does not copy. */
@@ -51,11 +52,16 @@ export function applyPrefill(values: RecordValues, prefill: RecordPrefill): Reco
   };
 }
 
-/** Returns a copy of `record` dated `today`. A total that `record` lacks follows dose × area. */
+/** A typed total is copied for the same dose and area only. A missing one follows dose × area. */
+function copyTotal({ dose, total }: ProductValues, area: RecordValues['area']): ProductValues['total'] {
+  return total.text
+    ? { ...total, calculatedValueAtCopy: calculateTotalValue(dose, area) }
+    : BLANK_PRODUCT.total;
+}
+
+/** Returns a copy of `record` dated `today`. */
 export function createRepeatValues(record: ApplicationRecord, today: string): RecordValues {
   const values = toRecordValues(record);
-  const products = values.products.map((product) =>
-    product.total.text === '' ? { ...product, total: BLANK_PRODUCT.total } : product,
-  );
+  const products = values.products.map((product) => ({ ...product, total: copyTotal(product, values.area) }));
   return { ...values, ...BLANK_VISIT_VALUES, date: today, products };
 }

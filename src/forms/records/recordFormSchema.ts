@@ -8,11 +8,13 @@ import {
   MAX_AUTHORISATION_NO_LENGTH,
   MAX_PRODUCT_NAME_LENGTH,
 } from '@/src/models/records/applicationRecord';
+import { hasValidTimeOrder } from '@/src/models/records/jobDuration';
 import { calculateTotalProduct } from '@/src/models/records/recordAmounts';
 
+import { checkConcentration } from '../checkConcentration';
 import { getTypedTotal } from './productTotal';
 import { TOTAL_PRODUCT_RANGE, TREATED_AREA_RANGE, WIND_SPEED_RANGE } from './recordRanges';
-import { type ProductValues, type RecordValues, recordValuesSchema } from './recordValues';
+import { type RecordValues, recordValuesSchema } from './recordValues';
 import {
   createOptionalNumberRule,
   createOptionalQuantityRule,
@@ -40,17 +42,18 @@ function createRequiredQuantityRule<Unit extends AmountUnit>(
     .pipe(createQuantityRule(range));
 }
 
-const productRule = z
-  .custom<ProductValues>()
-  .transform((values) => ({ ...values, total: getTypedTotal(values) }))
-  .pipe(
-    z.object({
-      product: createTextRule('Enter the product name', MAX_PRODUCT_NAME_LENGTH),
-      authorisationNo: createOptionalTextRule(MAX_AUTHORISATION_NO_LENGTH),
-      dose: createRequiredQuantityRule('Enter the dose', DOSE_RANGE),
-      total: createOptionalQuantityRule(TOTAL_PRODUCT_RANGE).nullable(),
-    }),
-  );
+const productRule = z.object({
+  product: createTextRule('Enter the product name', MAX_PRODUCT_NAME_LENGTH),
+  authorisationNo: createOptionalTextRule(MAX_AUTHORISATION_NO_LENGTH),
+  dose: createRequiredQuantityRule('Enter the dose', DOSE_RANGE),
+  total: createOptionalQuantityRule(TOTAL_PRODUCT_RANGE).nullable(),
+});
+
+/** Replaces each total that follows dose × area with `null`. */
+const typedTotalsRule = z.custom<RecordValues>().transform((values) => ({
+  ...values,
+  products: values.products.map((product) => ({ ...product, total: getTypedTotal(product, values.area) })),
+}));
 
 /** `total` is `null` if it follows dose × area, and `undefined` if the user cleared it. */
 function toAppliedProduct(
@@ -71,7 +74,7 @@ function toAppliedProduct(
 
 /** Creates the schema that validates the editor's values and converts them to the fields of a record. */
 export function createRecordFormSchema(getNow: () => Date): z.ZodType<RecordFields, RecordValues> {
-  return z
+  const fieldsSchema = z
     .object({
       date: createPastDateRule(getNow),
       startTime: optionalTextRule,
@@ -92,13 +95,17 @@ export function createRecordFormSchema(getNow: () => Date): z.ZodType<RecordFiel
       jobReference: optionalTextRule,
       notes: createOptionalTextRule(MAX_NOTES_LENGTH),
     })
-    .refine(({ startTime, endTime }) => !startTime || !endTime || endTime > startTime, {
+    .refine(hasValidTimeOrder, {
       path: ['endTime'],
       error: END_TIME_MESSAGE,
       // By default, zod skips an object's refinement if another field is invalid.
       when: () => true,
     })
-    .transform(({ area, products, ...fields }) => {
+    .transform(({ area, products, ...fields }, context) => {
+      if (fields.waterVolLHa !== undefined) {
+        const doses = products.map(({ dose }) => dose);
+        checkConcentration(doses, fields.waterVolLHa, context, (index) => ['products', index, 'dose']);
+      }
       const areaHa = convertToBaseUnit(area.value, area.unit);
       return {
         ...fields,
@@ -107,4 +114,5 @@ export function createRecordFormSchema(getNow: () => Date): z.ZodType<RecordFiel
         products: products.map((product) => toAppliedProduct(product, areaHa)),
       };
     });
+  return typedTotalsRule.pipe(fieldsSchema);
 }

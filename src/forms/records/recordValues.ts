@@ -31,7 +31,12 @@ const productValuesSchema = z.object({
   dose: z.object({ text: typedTextSchema, unit: productUnitSchema }),
   /** `text` is `null` while the total follows dose × area, and `unit` is `null` until the user sets one. */
   total: z.union([
-    z.object({ text: typedTextSchema, unit: productUnitSchema }),
+    z.object({
+      text: typedTextSchema,
+      unit: productUnitSchema,
+      /** Set on a total that a repeat job copied. `text` applies only while dose × area has this value. */
+      calculatedValueAtCopy: z.number().optional(),
+    }),
     z.object({ text: z.null(), unit: productUnitSchema.nullable() }),
   ]),
 });

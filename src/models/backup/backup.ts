@@ -9,6 +9,7 @@ import { cpdSchemeSchema } from '../logs/cpdScheme';
 import { finishedMockTestSchema } from '../mockTests/mockTest';
 import { profileSchema } from '../profile';
 import { applicationRecordSchema } from '../records/applicationRecord';
+import { hasValidTimeOrder } from '../records/jobDuration';
 import { attemptSchema } from '../revision/attempt';
 import { testDatesSchema } from '../revision/dailyTarget';
 
@@ -20,7 +21,7 @@ export const backupHeaderSchema = z.object({ app: z.literal(BACKUP_APP_ID), form
 // The keys of both schemas are store names.
 
 const collectionsSchema = z.object({
-  applicationRecords: z.array(applicationRecordSchema),
+  applicationRecords: z.array(applicationRecordSchema.refine(hasValidTimeOrder, { path: ['endTime'] })),
   calibrationEntries: z.array(calibrationEntrySchema),
   cpdEntries: z.array(cpdEntrySchema),
   checklistRuns: z.array(checklistRunSchema),

@@ -1,8 +1,8 @@
-import type { GetRandom } from '@/src/utils/random';
+import { type GetRandom, getRandomItem } from '@/src/utils/random';
 
 import { convertToBaseUnit } from '../amounts';
 import { calculateProductForArea, calculateWaterForArea, type Calculation } from '../calculators';
-import { getRandomDoseLHa, getRandomItem, getRandomVolumeLHa, type Problem } from './problem';
+import { getRandomDoseLHa, getRandomVolumeLHa, type Problem } from './problem';
 import type { AreaInputs } from '../calculators/areaAmounts';
 
 const TRIANGLE_PROBABILITY = 1 / 3;

@@ -1,8 +1,8 @@
 import { formatCount } from '@/src/utils/formatCount';
-import type { GetRandom } from '@/src/utils/random';
+import { type GetRandom, getRandomInteger, getRandomItem } from '@/src/utils/random';
 
 import { calculateApplicationVolume, calculateForwardSpeed, calculateNozzleOutput } from '../calculators';
-import { getRandomInteger, getRandomItem, type Problem } from './problem';
+import type { Problem } from './problem';
 
 /** 3.05 to 5 km/h. Omits paces near 1 m/s, at which inverting the division gives the right answer. */
 const SECONDS_PER_100_M = [72, 75, 78, 80, 82, 84, 86, 88, 90, 92, 95, 105, 108, 110, 112, 115, 118];

@@ -1,4 +1,4 @@
-import { type GetRandom, shuffleItems } from '@/src/utils/random';
+import { type GetRandom, getRandomInteger, shuffleItems } from '@/src/utils/random';
 
 import { type CalculatorId, formatAmount } from '../calculators';
 import { createProductForAreaProblem, createWaterForAreaProblem } from './areaProblems';
@@ -7,7 +7,7 @@ import {
   createForwardSpeedProblem,
   createNozzleOutputProblem,
 } from './calibrationProblems';
-import { getRandomInteger, type Problem } from './problem';
+import type { Problem } from './problem';
 import { createProductPerTankProblem, createTankMixProblem } from './tankProblems';
 import { type MultipleChoiceQuestion, OPTION_LETTERS } from '../content/question';
 
@@ -26,7 +26,7 @@ const PROBLEM_FACTORIES: Record<CalculatorId, (getRandom: GetRandom) => Problem>
   tankMix: createTankMixProblem,
 };
 
-/** Returns the wrong values that are clear of the answer and differ from each other as displayed. */
+/** Returns the wrong values that are `MIN_RELATIVE_DIFFERENCE` or more from `answer`, and distinct as displayed. */
 function getDistinctWrongValues({ answer, wrongValues }: Problem): number[] {
   const values = Object.values(wrongValues).filter(
     (value) => Math.abs(value / answer.value - 1) >= MIN_RELATIVE_DIFFERENCE,

@@ -1,4 +1,4 @@
-import type { GetRandom } from '@/src/utils/random';
+import { type GetRandom, getRandomItem } from '@/src/utils/random';
 
 import type { CalculationResult } from '../calculators/calculation';
 
@@ -11,15 +11,6 @@ export interface Problem {
    * below the answer and three above it, so that it can take any position among ascending options.
    */
   wrongValues: Record<string, number>;
-}
-
-export function getRandomItem<Item>(items: readonly Item[], getRandom: GetRandom): Item {
-  return items[Math.floor(getRandom() * items.length)];
-}
-
-/** Both limits are inclusive. */
-export function getRandomInteger(min: number, max: number, getRandom: GetRandom): number {
-  return min + Math.floor(getRandom() * (max - min + 1));
 }
 
 export function getRandomVolumeLHa(getRandom: GetRandom): number {

@@ -1,19 +1,10 @@
-import { type GetRandom, shuffleItems } from '@/src/utils/random';
+import { type GetRandom, getRandomInteger, getRandomItem, shuffleItems } from '@/src/utils/random';
 
-import { calculateProductPerTank, calculateTankMix } from '../calculators';
-import {
-  getRandomDoseLHa,
-  getRandomInteger,
-  getRandomItem,
-  getRandomVolumeLHa,
-  type Problem,
-} from './problem';
+import { calculateProductPerTank } from '../calculators';
+import { getRandomDoseLHa, getRandomVolumeLHa, type Problem } from './problem';
 
 /** Omits 10 L, at which the amount per litre equals the amount from taking a litre as 100 mL. */
 const TANK_SIZES_L = [12, 15, 16, 18, 20];
-
-/** A tank mix's working finds the product in this many lines, then goes on to the area covered. */
-const PRODUCT_LINE_COUNT = 3;
 
 function getTankWrongValues(productL: number, dosePerHa: number, fillL: number): Problem['wrongValues'] {
   return {
@@ -63,12 +54,12 @@ export function createTankMixProblem(getRandom: GetRandom): Problem {
   const {
     results: [answer],
     workingLines,
-  } = calculateTankMix({ fillL, volumeLHa, products: [{ ...product, doseUnit: 'L' }] });
+  } = calculateProductPerTank({ dosePerHa: product.dosePerHa, doseUnit: 'L', tankL: fillL, volumeLHa });
   const otherProductL = (answer.value * otherProduct.dosePerHa) / product.dosePerHa;
   return {
     stem: `Your knapsack holds ${tankL} L, but you need only ${fillL} L to finish. You spray at ${volumeLHa} L/ha. The doses are ${doseA} L/ha of Product A and ${doseB} L/ha of Product B. How much ${product.name} goes in?`,
     answer,
-    workingLines: workingLines.slice(0, PRODUCT_LINE_COUNT),
+    workingLines,
     wrongValues: {
       ...getTankWrongValues(answer.value, product.dosePerHa, fillL),
       dosedAsFullTank: (answer.value * tankL) / fillL,

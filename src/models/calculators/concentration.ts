@@ -2,14 +2,22 @@ import Big from 'big.js';
 
 import { convertToBaseUnit, getBaseUnit, type ProductUnit } from '../amounts';
 
-interface ProductAmount {
+export interface ProductAmount {
   value: number;
   unit: ProductUnit;
 }
 
+/** In L/ha or kg/ha. Few products need more, and most doses in mL/ha or g/ha are larger numbers. */
+const HIGH_DOSE_THRESHOLD = 20;
+
+/** Returns whether `dose` could be a number of mL or g that was entered as L or kg. */
+export function isHighDose({ value, unit }: ProductAmount): boolean {
+  return unit === getBaseUnit(unit) && value >= HIGH_DOSE_THRESHOLD;
+}
+
 /**
- * Returns the index of the first of `amounts` that takes the liquids past `sprayL` litres or the solids past
- * `sprayL` kilograms, or -1. Such a mix cannot be made, and usually comes from mL entered as L, or g as kg.
+ * Returns the first index in `amounts` at which the cumulative liquid volume exceeds `sprayL` L or the
+ * cumulative solid mass exceeds `sprayL` kg, or -1. Such a mix cannot be made.
  */
 export function findExcessProductIndex(amounts: readonly ProductAmount[], sprayL: number): number {
   const totals = { L: new Big(0), kg: new Big(0) };

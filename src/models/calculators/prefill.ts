@@ -5,7 +5,7 @@ import type { CalculatorId } from './calculatorIds';
 import type { TankMixCalculation, TankMixInputs } from './tankMix';
 import type { RecordPrefill } from '../records/applicationRecord';
 
-/** Changes a value by at most 0.005%, far less than a jug or a stopwatch can show. */
+/** Limits the relative rounding error to 0.005%. */
 const SIGNIFICANT_DIGIT_COUNT = 5;
 
 /** Values for a calculator's inputs. An `undefined` value clears its input; an absent key leaves it as it is. */

@@ -2,6 +2,9 @@ import { formatAmount } from '../amounts';
 import type { CalculationResult } from './calculation';
 import type { Mix, Tank, TankMixCalculation } from './tankMix';
 
+/** A smaller fraction of the job is within the rounding error of a prefilled application volume. */
+const MIN_PART_TANK_FRACTION = 0.0001;
+
 /** Results that are displayed together. */
 export interface ResultGroup {
   title: string;
@@ -44,8 +47,12 @@ function createJobTotalGroup({ products, volume, area }: Mix): ResultGroup {
 }
 
 export function groupTankMixResults({ tanks, jobTotal }: TankMixCalculation): ResultGroup[] {
-  const tankGroups = tanks.map(createTankGroup);
-  return jobTotal ? [...tankGroups, createJobTotalGroup(jobTotal)] : tankGroups;
+  if (!jobTotal) {
+    return tanks.map(createTankGroup);
+  }
+  const minVolumeL = jobTotal.volume.value * MIN_PART_TANK_FRACTION;
+  const tanksToMix = tanks.filter(({ kind, volume }) => kind === 'full tank' || volume.value >= minVolumeL);
+  return [...tanksToMix.map(createTankGroup), createJobTotalGroup(jobTotal)];
 }
 
 /** Returns `groups` as plain text, for a screen reader to announce. */

@@ -1,6 +1,6 @@
 import { compareStrings } from '@/src/utils/compareStrings';
 import { groupItems } from '@/src/utils/groupItems';
-import { createSearchMatcher, normaliseSearchText } from '@/src/utils/textSearch';
+import { createSearchMatcher, normaliseText } from '@/src/utils/textSearch';
 
 import type { ApplicationRecord } from '../records/applicationRecord';
 
@@ -12,9 +12,10 @@ export interface Holding {
   records: ApplicationRecord[];
 }
 
-/** Ignores case, accents, apostrophes and spacing, except that "Unit 1 2" and "Unit 12" stay distinct. */
+/** Ignores case, accents, punctuation and spacing, except that "Unit 1 2" and "Unit 12" stay distinct. */
 function getHoldingKey(spelling: string): string {
-  return normaliseSearchText(spelling)
+  return normaliseText(spelling)
+    .replace(/[.,–-]/g, ' ')
     .replace(/(\d)\s+(?=\d)/g, '$1|')
     .replace(/\s/g, '');
 }

@@ -1,4 +1,4 @@
-import { normaliseSearchText } from '@/src/utils/textSearch';
+import { normaliseText } from '@/src/utils/textSearch';
 
 import { type DateRange, isDateInRange } from './dateRange';
 import type { Holding } from './holdings';
@@ -16,7 +16,7 @@ export interface RecordSelection {
 }
 
 function buildBaseName(parts: (string | undefined)[]): string {
-  return normaliseSearchText(parts.join(' '))
+  return normaliseText(parts.join(' '))
     .split(/[^a-z0-9]+/)
     .filter(Boolean)
     .join('-');

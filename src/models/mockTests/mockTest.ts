@@ -32,11 +32,16 @@ const commonFieldsSchema = z
 
 const runningMockTestSchema = commonFieldsSchema.safeExtend({ state: z.literal('running') });
 
-export const finishedMockTestSchema = commonFieldsSchema.safeExtend({
-  state: z.enum(['submitted', 'expired']),
-  score: z.int().nonnegative(),
-  passed: z.boolean(),
-});
+export const finishedMockTestSchema = commonFieldsSchema
+  .safeExtend({
+    state: z.enum(['submitted', 'expired']),
+    score: z.int().nonnegative(),
+    passed: z.boolean(),
+  })
+  .refine(({ score, questionIds }) => score <= questionIds.length, {
+    path: ['score'],
+    error: 'score must not exceed the length of questionIds',
+  });
 
 export const mockTestSchema = z.discriminatedUnion('state', [runningMockTestSchema, finishedMockTestSchema]);
 

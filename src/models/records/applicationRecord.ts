@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { compareStrings } from '@/src/utils/compareStrings';
 
+import { AREA_UNITS, PRODUCT_UNITS } from '../amounts';
 import { timeOfDaySchema } from '../dates';
 import { logEntrySchema, textSchema } from '../logEntry';
 
@@ -12,8 +13,8 @@ export const MAX_AUTHORISATION_NO_LENGTH = 20;
 /** The compass point that the wind blows from. */
 export const WIND_DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
-export const areaUnitSchema = z.enum(['m²', 'ha']);
-export const productUnitSchema = z.enum(['L', 'mL', 'kg', 'g']);
+export const areaUnitSchema = z.enum(AREA_UNITS);
+export const productUnitSchema = z.enum(PRODUCT_UNITS);
 
 const appliedProductSchema = z.object({
   product: z.string().min(1).max(MAX_PRODUCT_NAME_LENGTH),
@@ -62,6 +63,10 @@ export interface RecordPrefill {
 /** Returns Annex F's "site treated", or an empty string if `record` has no holding and no field. */
 export function formatSite(record: ApplicationRecord): string {
   return [record.holding, record.field].filter(Boolean).join(', ');
+}
+
+export function formatProductNames(record: ApplicationRecord): string {
+  return record.products.map(({ product }) => product).join(' + ');
 }
 
 /** Returns what `record` lacks to be complete, in the user's words. A record can be saved without these. */

@@ -5,6 +5,11 @@ function toMinuteOfDay(timeOfDay: string): number {
   return hours * minutesInHour + minutes;
 }
 
+/** A job with either time missing has a valid order. */
+export function hasValidTimeOrder({ startTime, endTime }: { startTime?: string; endTime?: string }): boolean {
+  return !startTime || !endTime || endTime > startTime;
+}
+
 /** Returns `undefined` unless both times are set and `endTime` is after `startTime`. */
 function getTotalMinutes(startTime?: string, endTime?: string): number | undefined {
   return startTime && endTime && endTime > startTime

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import type { ApplicationRecord, AppliedProduct } from './applicationRecord';
 import {
   type AmountUnit,
@@ -7,8 +5,11 @@ import {
   convertFromBaseUnit,
   formatDecimal,
   getBaseUnit,
+  getDisplayUnit,
   type ProductUnit,
+  SUBUNITS,
 } from '../amounts';
+import { calculateProductForArea } from '../calculators/areaAmounts';
 
 type DoseUnit = AppliedProduct['doseUnit'];
 type Area = Pick<ApplicationRecord, 'areaHa' | 'typedAreaUnit'>;
@@ -19,14 +20,12 @@ interface AmountText<Unit extends AmountUnit> {
   unit: Unit;
 }
 
-export const PRODUCT_SUBUNITS = { L: 'mL', kg: 'g' } as const;
-
 /** In L/ha or kg/ha. It gives "0.75 L/ha" and "30 g/ha", as labels state them. */
 const SUBUNIT_DOSE_THRESHOLD = 0.1;
 
-/** Multiplies in decimal arithmetic, so that 5 L/ha × 0.035 ha is exactly 0.175 L. */
+/** `dosePerHa` is in L or kg, and the result is in the same unit. */
 export function calculateTotalProduct(dosePerHa: number, areaHa: number): number {
-  return new Big(dosePerHa).times(areaHa).toNumber();
+  return calculateProductForArea({ dosePerHa, doseUnit: 'L', areaHa }).results[0].value;
 }
 
 export function isTotalCalculated(product: AppliedProduct, areaHa: number): boolean {
@@ -35,7 +34,7 @@ export function isTotalCalculated(product: AppliedProduct, areaHa: number): bool
 
 /** Returns the liquid or solid counterpart of `unit` that belongs to `doseUnit`: g for mL, kg for L. */
 export function getCompatibleUnit(unit: ProductUnit, doseUnit: DoseUnit): ProductUnit {
-  return unit === getBaseUnit(unit) ? doseUnit : PRODUCT_SUBUNITS[doseUnit];
+  return unit === getBaseUnit(unit) ? doseUnit : SUBUNITS[doseUnit];
 }
 
 function toAmountText<Unit extends AmountUnit>(baseValue: number, unit: Unit): AmountText<Unit> {
@@ -43,11 +42,11 @@ function toAmountText<Unit extends AmountUnit>(baseValue: number, unit: Unit): A
 }
 
 export function getAreaText({ areaHa, typedAreaUnit }: Area): AmountText<AreaUnit> {
-  return toAmountText(areaHa, typedAreaUnit ?? (areaHa < 1 ? 'm²' : 'ha'));
+  return toAmountText(areaHa, typedAreaUnit ?? getDisplayUnit(areaHa, 'ha'));
 }
 
 export function getDoseText({ dosePerHa, doseUnit, typedDoseUnit }: AppliedProduct): AmountText<ProductUnit> {
-  const defaultUnit = dosePerHa < SUBUNIT_DOSE_THRESHOLD ? PRODUCT_SUBUNITS[doseUnit] : doseUnit;
+  const defaultUnit = dosePerHa < SUBUNIT_DOSE_THRESHOLD ? SUBUNITS[doseUnit] : doseUnit;
   return toAmountText(dosePerHa, getCompatibleUnit(typedDoseUnit ?? defaultUnit, doseUnit));
 }
 
@@ -57,7 +56,7 @@ export function getTotalText(
   doseUnit: DoseUnit,
   preferredUnit?: ProductUnit | null,
 ): AmountText<ProductUnit> {
-  const defaultUnit = totalProduct < 1 ? PRODUCT_SUBUNITS[doseUnit] : doseUnit;
+  const defaultUnit = getDisplayUnit(totalProduct, doseUnit);
   return toAmountText(totalProduct, getCompatibleUnit(preferredUnit ?? defaultUnit, doseUnit));
 }
 

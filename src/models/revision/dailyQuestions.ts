@@ -8,6 +8,8 @@ import { selectMissedQuestions } from './questionOrder';
 import type { Question } from '../content/question';
 
 const DAILY_SET_SIZE = 10;
+/** The highest pass mark, so that a topic with no answers ranks after every weak topic. */
+const UNSTARTED_TOPIC_PERCENT = 80;
 
 /** `'extra'` questions are not due yet, and only fill a set that would be short. */
 export type DailyReason = 'mistake' | 'due' | 'unseen' | 'extra';
@@ -20,11 +22,16 @@ export interface DailyQuestion {
 const DEFAULT_PRIORITY: DailyReason[] = ['mistake', 'due', 'unseen', 'extra'];
 const PRIORITY_BEFORE_TEST: DailyReason[] = ['mistake', 'unseen', 'due', 'extra'];
 
+function getTopicPercent(topicQuestions: readonly Question[], latestAttempts: LatestAttempts): number {
+  const { answeredCount, correctPercent } = calculateProgress(topicQuestions, latestAttempts);
+  return answeredCount === 0 ? UNSTARTED_TOPIC_PERCENT : correctPercent;
+}
+
 /** Returns the unanswered questions, from the topic with the lowest percentage correct to the highest. */
 function selectUnseenQuestions(questions: readonly Question[], latestAttempts: LatestAttempts): Question[] {
   return [...groupItems(questions, (question) => question.topicId).values()]
-    .map((topicQuestions) => ({ topicQuestions, ...calculateProgress(topicQuestions, latestAttempts) }))
-    .sort((first, second) => first.correctPercent - second.correctPercent)
+    .map((topicQuestions) => ({ topicQuestions, percent: getTopicPercent(topicQuestions, latestAttempts) }))
+    .sort((first, second) => first.percent - second.percent)
     .flatMap(({ topicQuestions }) => topicQuestions.filter(({ id }) => !latestAttempts.has(id)));
 }
 

@@ -13,6 +13,7 @@ const REVIEW_INTERVAL_DAYS = [1, 3, 7, 14];
  * unanswered or its latest attempt is incorrect.
  */
 export function getDueDate(questionAttempts: readonly Attempt[]): Date | null {
+  // Reversing a stable sort puts the later of two simultaneous attempts first, as in `indexLatestAttempts`.
   const newestFirst = [...questionAttempts]
     .sort((first, second) => compareStrings(first.answeredAt, second.answeredAt))
     .reverse();

@@ -79,20 +79,26 @@ export class PagedCollection<Item extends Entity> {
 
   private buildChangedPages(items: readonly Item[]): Map<number, Item[]> {
     const changedPages = new Map<number, Item[]>();
-    const getWorkingCopy = (pageIndex: number): Item[] =>
-      changedPages.get(pageIndex) ?? [...this.getPage(pageIndex)];
+    const getWorkingCopy = (pageIndex: number): Item[] => {
+      const page = changedPages.get(pageIndex) ?? [...this.getPage(pageIndex)];
+      changedPages.set(pageIndex, page);
+      return page;
+    };
     let lastPageIndex = Math.max(0, ...this.pages.keys(), ...this.unreadablePageIndexes);
 
     for (const item of items) {
       const existingPageIndexes = this.pageIndexesById.get(item.id);
-      if (!existingPageIndexes && !this.hasCapacity(lastPageIndex, getWorkingCopy(lastPageIndex))) {
-        lastPageIndex += 1;
-      }
-      for (const pageIndex of existingPageIndexes ?? [lastPageIndex]) {
-        const page = getWorkingCopy(pageIndex);
-        const itemIndex = existingPageIndexes ? page.findIndex(({ id }) => id === item.id) : page.length;
-        page[itemIndex] = item;
-        changedPages.set(pageIndex, page);
+      if (existingPageIndexes) {
+        for (const page of existingPageIndexes.map(getWorkingCopy)) {
+          page[page.findIndex(({ id }) => id === item.id)] = item;
+        }
+      } else {
+        if (
+          !this.hasCapacity(lastPageIndex, changedPages.get(lastPageIndex) ?? this.getPage(lastPageIndex))
+        ) {
+          lastPageIndex += 1;
+        }
+        getWorkingCopy(lastPageIndex).push(item);
       }
     }
     return changedPages;

@@ -1,8 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
+import { PICTOGRAM_IDS } from '@/src/models/content/pictogram';
+
 import { getReferenceCard, referenceCards } from '..';
 import { getSourceLine } from '../../citations';
-import { pictograms } from '../../pictograms';
+import { getPictogram } from '../../pictograms';
 
 const legendItems = referenceCards
   .filter((card) => card.type === 'guide')
@@ -26,7 +28,7 @@ describe('referenceCards', () => {
     expect(iconNames.filter((name) => !(name in MaterialCommunityIcons.glyphMap))).toEqual([]);
   });
 
-  it.each(pictograms)('shows pictogram $id under the name "$name"', ({ id, name }) => {
+  it.each(PICTOGRAM_IDS.map(getPictogram))('shows pictogram $id under the name "$name"', ({ id, name }) => {
     expect(legendItems).toContainEqual(expect.objectContaining({ symbol: { pictogramId: id }, title: name }));
   });
 

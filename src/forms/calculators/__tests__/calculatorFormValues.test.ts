@@ -5,6 +5,10 @@ describe('toPrefillValues', () => {
     expect(toPrefillValues({ speedKmh: 360 / 95 })).toStrictEqual({ speedKmh: '3.7895' });
   });
 
+  it('selects the per-hectare dose basis for an application volume', () => {
+    expect(toPrefillValues({ volumeLHa: 180 })).toEqual({ volumeLHa: '180', doseBasis: 'perHectare' });
+  });
+
   it('clears an input whose value is undefined', () => {
     expect(toPrefillValues({ swathM: undefined })).toStrictEqual({ swathM: '' });
   });

@@ -58,9 +58,31 @@ describe('concentration', () => {
     expect(invalidPaths).toEqual(['dilutionProduct']);
   });
 
-  it('rejects the liquid that takes a tank mix past its volume', () => {
+  it('rejects the product at which the cumulative liquid volume exceeds the spray volume', () => {
     const products = [buildProduct('150', 'L'), buildProduct('60', 'kg'), buildProduct('60', 'L')];
 
     expect(getInvalidPaths('tankMix', { ...tankValues, products })).toEqual(['products.2.dose']);
+  });
+});
+
+describe.each(['productForArea', 'productPerTank', 'tankMix'])('hasHighDose of %s', (calculatorId) => {
+  it.each([
+    ['150', 'L', true],
+    ['30', 'kg', true],
+    ['150', 'mL', false],
+    ['6', 'L', false],
+  ])('for %s %s/ha is %s', (text, unit, expected) => {
+    const product = buildProduct(text, unit);
+
+    const output = CALCULATOR_SCHEMAS[calculatorId].parse({
+      ...EMPTY_CALCULATOR_VALUES,
+      fillL: '15',
+      volumeLHa: '200',
+      area: { text: '1', unit: 'ha' },
+      dose: product.dose,
+      products: [product],
+    });
+
+    expect(output.hasHighDose).toBe(expected);
   });
 });

@@ -12,7 +12,9 @@ describe('calibration form', () => {
   const validText = toCalibrationText(entry, now);
 
   it('returns the values of an unedited entry unchanged', () => {
-    expect(entry).toMatchObject(schema.parse(validText));
+    const { id, createdAt, updatedAt } = entry;
+
+    expect({ id, createdAt, updatedAt, ...schema.parse(validText) }).toEqual(entry);
   });
 
   it('parses blank optional fields as absent', () => {
@@ -31,7 +33,8 @@ describe('calibration form', () => {
     ['nozzle', 'x'.repeat(61), 'Use 60 characters or fewer'],
     ['pressureBar', '', 'Enter a number from 0.1 to 50 bar'],
     ['collectedMl', '1,250', expect.stringContaining('could mean 1250 or 1.25')],
-    ['timeSec', '0', 'Enter a number from 0.1 to 3600 s'],
+    ['collectedMl', '1.2', 'Enter a number from 5 to 100000 mL'],
+    ['timeSec', '1', 'Enter a number from 5 to 3600 s'],
     ['walkSpeedKmh', '11', 'Enter a number from 0.5 to 10 km/h'],
     ['swathM', '50', 'Enter a number from 0.1 to 5 m'],
   ])('rejects %s "%s"', (fieldName, text, expectedMessage) => {
@@ -47,7 +50,9 @@ describe('CPD form', () => {
   const validText = toCpdText(entry, now);
 
   it('returns the values of an unedited entry unchanged', () => {
-    expect(entry).toMatchObject(schema.parse(validText));
+    const { id, createdAt, updatedAt } = entry;
+
+    expect({ id, createdAt, updatedAt, ...schema.parse(validText) }).toEqual(entry);
   });
 
   it.each([

@@ -69,19 +69,30 @@ describe('record form schema', () => {
     expect(getInvalidPaths(values)).toEqual([path]);
   });
 
+  it('rejects a dose that exceeds the water volume', () => {
+    const values = buildValues({ waterVolLHa: '200' }, { dose: { text: '750', unit: 'L' } });
+
+    expect(getInvalidPaths(values)).toEqual(['products.0.dose']);
+  });
+
   it('reports the end time together with other errors', () => {
     const values = buildValues({ startTime: '23:00', endTime: '01:00', area: { text: '', unit: 'ha' } });
 
     expect(getInvalidPaths(values)).toEqual(['area', 'endTime']);
   });
 
-  it.each([
+  describe.each([
     ['notes', 500, (notes: string) => buildValues({ notes })],
     ['holding', 60, (holding: string) => buildValues({ holding })],
     ['products.0.product', 40, (product: string) => buildValues({}, { product })],
     ['products.0.authorisationNo', 20, (authorisationNo: string) => buildValues({}, { authorisationNo })],
-  ])('limits %s to %i characters', (path, maxLength, buildValuesWithText) => {
-    expect(getInvalidPaths(buildValuesWithText('x'.repeat(maxLength)))).toEqual([]);
-    expect(getInvalidPaths(buildValuesWithText('x'.repeat(maxLength + 1)))).toEqual([path]);
+  ])('length of %s', (path, maxLength, buildValuesWithText) => {
+    it(`accepts ${maxLength} characters`, () => {
+      expect(getInvalidPaths(buildValuesWithText('x'.repeat(maxLength)))).toEqual([]);
+    });
+
+    it(`rejects ${maxLength + 1} characters`, () => {
+      expect(getInvalidPaths(buildValuesWithText('x'.repeat(maxLength + 1)))).toEqual([path]);
+    });
   });
 });

@@ -30,7 +30,12 @@ describe('toRecordValues', () => {
     const totals = fc.oneof(volumes, fc.constant(BLANK_PRODUCT.total));
     fc.assert(
       fc.property(areas, volumes, totals, (area, dose, total) => {
-        const values = { ...SAMPLE_VALUES, area, products: [{ ...SAMPLE_PRODUCT, dose, total }] };
+        const values = {
+          ...SAMPLE_VALUES,
+          waterVolLHa: '',
+          area,
+          products: [{ ...SAMPLE_PRODUCT, dose, total }],
+        };
         expect(saveAndReopen(values)).toEqual(values);
       }),
       { seed: 1 },

@@ -36,6 +36,16 @@ describe('parseBackup', () => {
       replaceCollections({ mockTests: [{ ...mockTest, answers: [] }] }),
       '“answers” in mock result 1',
     ],
+    [
+      'a score above the question count',
+      replaceCollections({ mockTests: [{ ...mockTest, score: 999 }] }),
+      '“score” in mock result 1',
+    ],
+    [
+      'an end before the start',
+      replaceCollections({ applicationRecords: [{ ...record, startTime: '09:00', endTime: '08:00' }] }),
+      '“endTime” in application record 1',
+    ],
     ['an entry that is not an object', replaceCollections({ attempts: [null] }), 'revision answer 1'],
     ['a missing collection', replaceCollections({ cpdEntries: undefined }), '“collections.cpdEntries”'],
   ])('names the cause for %s', (_, invalidText, expectedCause) => {

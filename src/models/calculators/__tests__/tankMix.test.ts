@@ -49,6 +49,13 @@ describe('calculateTankMix', () => {
     ]);
   });
 
+  it('omits a part tank that comes from a rounded application volume', () => {
+    expect(formatPlan({ volumeLHa: 166.67, areaHa: 0.09 })).toEqual([
+      expect.stringMatching(/^1 full tank\./),
+      expect.stringContaining('Total for the whole job'),
+    ]);
+  });
+
   it('shows how the part tank is found', () => {
     const equations = calculateTankMix({ ...INPUTS, areaHa: 0.25 }).workingSteps.map((step) => step.equation);
 

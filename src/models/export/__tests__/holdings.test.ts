@@ -11,6 +11,8 @@ describe('listHoldings', () => {
     ['Hill Top Farm', 'HILL TOP farm'],
     ['Hill Top Farm', 'Hill  Top\u00a0Farm'],
     ['Hill Top Farm', 'Hilltop Farm'],
+    ['Hill Top Farm', 'Hill-Top Farm.'],
+    ['St Mary’s', 'St. Mary’s'],
     ['Unit 12', 'unit12'],
     ['Tŷ Gwyn', 'Ty Gwyn'],
     ['St Mary’s', "St Mary's"],
@@ -20,6 +22,7 @@ describe('listHoldings', () => {
 
   it.each([
     ['Hill Farm', 'Mill Farm'],
+    ['Units 1-2', 'Units 12'],
     ['Unit 1 2 High Street', 'Unit 12 High Street'],
   ])('counts "%s" and "%s" as two holdings', (...spellings) => {
     expect(buildHoldings(spellings)).toHaveLength(2);

@@ -1,10 +1,10 @@
-import { type BaseUnit, convertToDisplayUnit, formatDecimal } from '../../amounts';
+import { type BaseUnit, convertToDisplayUnit, formatMeasurement } from '../../amounts';
 import { formatDate } from '../../dates';
 import { type ApplicationRecord, type AppliedProduct, formatSite } from '../../records/applicationRecord';
 import { formatJobDuration } from '../../records/jobDuration';
 
 /** The most digits that fit on one line of an amount column. A wrapped number reads as two numbers. */
-const MAX_SIGNIFICANT_DIGITS = 7;
+const MAX_DIGIT_COUNT = 7;
 
 /** Each paragraph starts on a new line. Empty and undefined paragraphs are not printed. */
 export type Paragraphs = (string | undefined)[];
@@ -15,10 +15,13 @@ type PdfColumn = { header: string; width: number } & (
   | { getProductText(product: AppliedProduct): Paragraphs }
 );
 
+/** The zeros that lead a `value` below 1 count as digits. */
+function roundToColumnWidth(value: number): number {
+  return Number(value < 1 ? value.toFixed(MAX_DIGIT_COUNT - 1) : value.toPrecision(MAX_DIGIT_COUNT));
+}
+
 function formatRoundedMeasurement(value: number | undefined, unit: string): string | undefined {
-  return value === undefined
-    ? undefined
-    : `${formatDecimal(Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS)))} ${unit}`;
+  return formatMeasurement(value && roundToColumnWidth(value), unit);
 }
 
 function formatDisplayAmount(baseValue: number | undefined, baseUnit: BaseUnit): string | undefined {

@@ -12,7 +12,7 @@ describe('getRemainingSeconds', () => {
     ['at the deadline', '2027-03-28T01:30:00.000Z', 0],
     ['after the deadline', '2027-04-01T00:00:00.000Z', 0],
     ['with the clock set back', '2027-03-27T00:00:00.000Z', 3600],
-  ])('is correct %s', (_, now, expected) => {
+  ])('returns the seconds left %s', (_, now, expected) => {
     expect(getRemainingSeconds(mockTest, new Date(now))).toBe(expected);
   });
 });

@@ -7,7 +7,7 @@ describe('getMissingDetails', () => {
     ['a field but no holding', { holding: undefined }, []],
     ['no holding or field', { holding: undefined, field: undefined }, ['site']],
     ['no crop', { crop: undefined }, ['crop']],
-  ])('handles a record with %s', (_, overrides, expected) => {
+  ])('lists the missing details of a record with %s', (_, overrides, expected) => {
     expect(getMissingDetails(buildApplicationRecord(overrides))).toEqual(expected);
   });
 });

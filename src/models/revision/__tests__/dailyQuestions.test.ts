@@ -55,4 +55,17 @@ describe('selectDailyQuestions', () => {
 
     expect(dailyQuestions.map(({ question }) => question)).toEqual(weakQuestions.slice(1, 11));
   });
+
+  it('takes unseen questions from a weak topic before an unstarted one', () => {
+    const weakQuestions = getTopicQuestions('pa1-02');
+    const attempts = [buildAttempt(weakQuestions[0], true), buildAttempt(weakQuestions[1], false)];
+
+    const dailyQuestions = selectDailyQuestions({
+      questions: [...topicQuestions, ...weakQuestions],
+      attempts,
+      now,
+    });
+
+    expect(dailyQuestions.map(({ question }) => question)).toEqual(weakQuestions.slice(1, 11));
+  });
 });

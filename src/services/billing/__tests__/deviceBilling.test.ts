@@ -2,12 +2,8 @@ import { systemClock } from '../../clock';
 import { createDeviceBilling } from '../deviceBilling';
 
 describe('createDeviceBilling without the native module', () => {
-  it('reports products, purchase and restore as unavailable', async () => {
-    const billing = createDeviceBilling(systemClock);
-
-    expect(await billing.getProducts()).toEqual({ status: 'unavailable' });
-    expect(await billing.buy('full_yearly', new AbortController().signal)).toEqual({ status: 'unavailable' });
-    expect(await billing.restore()).toEqual({ status: 'unavailable' });
+  it.each(['getProducts', 'buy', 'restore'])('reports %s as unavailable', async (methodName) => {
+    expect(await createDeviceBilling(systemClock)[methodName]()).toEqual({ status: 'unavailable' });
   });
 
   it('reports the entitlement as unknown', async () => {

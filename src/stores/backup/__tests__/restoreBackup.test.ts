@@ -58,6 +58,10 @@ describe('restoreBackup', () => {
     expect((await restoreUser(buildPopulatedUser())).entitlement.getState().getIsPro()).toBe(false);
   });
 
+  it('finds no entitlement in the backup of a subscriber', async () => {
+    expect(await buildBackupText(buildPopulatedUser())).not.toContain('productId');
+  });
+
   it('does not transfer a running mock test', async () => {
     expect((await restoreUser({ mockTests: [buildRunningMockTest()] })).mockTests.getState().items).toEqual(
       [],

@@ -173,7 +173,7 @@ describe('an unreadable page', () => {
     expect(store.getState()).toMatchObject({ unreadablePageCount: 0, items: buildItems(150) });
   });
 
-  it('yields to a newer version of one of its items that was saved meanwhile', async () => {
+  it('is superseded by a version with a later updatedAt on another page', async () => {
     const { storage, store } = await loadWithUnreadableLastPage();
     const editedItem = { id: 'item-149', text: 'edited', updatedAt: '2027-06-15T09:00:00.000Z' };
 
@@ -182,7 +182,7 @@ describe('an unreadable page', () => {
     expect(await readStoredItems(storage)).toEqual([...buildItems(149), editedItem]);
   });
 
-  it('loses its copy of a duplicated item when the item is deleted after a retry', async () => {
+  it('has its copy of a duplicated id deleted after a retry', async () => {
     const { storage, store } = await loadWithUnreadableLastPage();
     await store.getState().upsertItems([{ id: 'item-149', text: 'duplicate' }]);
     storage.clearFailure();

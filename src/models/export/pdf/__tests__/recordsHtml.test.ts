@@ -50,7 +50,8 @@ describe('buildRecordsHtml', () => {
 
   it.each([
     [0.0075, '0.0075 kg/ha', '7.5 g'],
-    [1e-7, '0.0000001 kg/ha', '0.0001 g'],
+    [0.0001, '0.0001 kg/ha', '0.1 g'],
+    [0.0004891274, '0.000489 kg/ha', '0.489127 g'],
     [1234.567, '1234.567 kg/ha', '1234.567 kg'],
     [4 / 3, '1.333333 kg/ha', '1.333333 kg'],
   ])('prints %d kg as a dose of "%s" and a total of "%s"', (amount, ...expectedCells) => {
@@ -74,7 +75,9 @@ describe('buildRecordsHtml', () => {
   });
 
   it('escapes markup in the table and in the page header', () => {
-    expect(buildHtml(buildApplicationRecord({ holding: '<b>Oak Farm' }))).not.toContain('<b>');
+    const html = buildHtml(buildApplicationRecord({ holding: '<b>Oak Farm' }));
+
+    expect(html.match(/&#60;b&#62;Oak Farm/g)).toHaveLength(2);
   });
 
   it('sorts by date, then start time', () => {
