@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DialogBackground } from '@/src/components/dialogs/DialogBackground';
 import { MessageBar } from '@/src/components/feedback/MessageBar';
 import { screenStyles } from '@/src/components/layout/screenStyles';
 import { ServicesContext } from '@/src/contexts/ServicesContext';
@@ -35,7 +36,9 @@ export function App({ services }: { services: Services }): ReactElement {
                 <StatusBar style="light" />
                 <ErrorBoundary>
                   <LaunchBoundary>
-                    <RootNavigator />
+                    <DialogBackground>
+                      <RootNavigator />
+                    </DialogBackground>
                   </LaunchBoundary>
                 </ErrorBoundary>
                 <MessageBar />

@@ -4,6 +4,7 @@ import { NativeDateTimePicker } from '@/src/components/form/NativeDateTimePicker
 import { createDeviceBilling } from '@/src/services/billing/deviceBilling';
 import { systemClock } from '@/src/services/clock';
 import { deviceFileSystem } from '@/src/services/fileSystem/deviceFileSystem';
+import { deviceScreenReader } from '@/src/services/screenReader';
 import type { Services } from '@/src/services/services';
 import { deviceSpeech } from '@/src/services/speech/deviceSpeech';
 
@@ -14,6 +15,7 @@ export function createDeviceServices(): Services {
     billing: createDeviceBilling(systemClock),
     fileSystem: deviceFileSystem,
     speech: deviceSpeech,
+    screenReader: deviceScreenReader,
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -1,3 +1,3 @@
-const { name, slug, version, scheme, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, version, scheme, orientation, userInterfaceStyle };
+module.exports = { name, slug, version, orientation, userInterfaceStyle };

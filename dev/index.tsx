@@ -6,10 +6,15 @@ import { Platform } from 'react-native';
 
 import { BrowserDateTimePicker } from './browser/BrowserDateTimePicker';
 import { browserFileSystem } from './browser/browserFileSystem';
+import { browserScreenReader } from './browser/browserScreenReader';
 import { createDevBilling } from './createDevBilling';
 
 const deviceServices = createDeviceServices();
-const browserServices = { fileSystem: browserFileSystem, DateTimePicker: BrowserDateTimePicker };
+const browserServices = {
+  fileSystem: browserFileSystem,
+  screenReader: browserScreenReader,
+  DateTimePicker: BrowserDateTimePicker,
+};
 
 const services: Services = {
   ...deviceServices,

@@ -11,6 +11,7 @@ export function createTestServices(options: MemoryServicesOptions = {}) {
     ...createMemoryServices(options),
     fileSystem: new FakeFileSystem(),
     speech: new FakeSpeech(),
+    screenReader: { announceText: jest.fn(), focusView: jest.fn() },
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -20,6 +20,12 @@ export async function pressButton(user: User, name: string | RegExp) {
   await advanceTimers();
 }
 
+/** Presses each of `elements` with no render in between, as a fast double tap does. */
+export function batchPresses(elements: ReturnType<typeof screen.getByRole>[]) {
+  const pressElements = () => elements.forEach((element) => fireEvent.press(element));
+  act(pressElements);
+}
+
 export async function pressRow(user: User, title: string) {
   await pressButton(user, matchRowTitle(title));
 }
@@ -30,7 +36,8 @@ export async function pressRadio(user: User, name: string | RegExp) {
 }
 
 export async function openTab(user: User, name: 'Revise' | 'Tools' | 'Settings') {
-  await user.press(screen.getByLabelText(`${name} tab`));
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  await user.press(screen.getByRole(role, { name: matchRowTitle(name) }));
   await advanceTimers(100);
 }
 

@@ -21,7 +21,7 @@ export function BackupReminder(): ReactElement | null {
   }
   return (
     <ActionButton
-      label="No recent backup. Back up now"
+      label="Back up your records"
       icon="content-save-outline"
       variant="text"
       onPress={() => navigation.navigate('Backup')}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { SummaryList } from '@/src/components/backup/SummaryList';
 import { ActionButton } from '@/src/components/controls/ActionButton';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
 import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
 import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
@@ -25,18 +25,23 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const showMessage = useShowMessage();
   const loadState = useBackupStores();
   // The share sheet also resolves on cancel, so only the user can confirm that the file was saved.
-  const [unconfirmedBackupAt, setUnconfirmedBackupAt] = useState<string | null>(null);
+  const [sharedBackup, setSharedBackup] = useState<{ createdAt: string; isComplete: boolean } | null>(null);
 
   const { runAction: shareBackup, isPending } = useAsyncAction(async () => {
     await waitForPaint();
     const now = clock.getNow();
-    await fileSystem.shareTextFile(await createBackupFile(stores, now));
-    setUnconfirmedBackupAt(now.toISOString());
+    const { isComplete, ...file } = await createBackupFile(stores, now);
+    await fileSystem.shareTextFile(file);
+    setSharedBackup({ createdAt: now.toISOString(), isComplete });
   }, 'Could not make the backup. Check that your phone has free space, then try again.');
 
   const { runAction: confirmBackup } = useAsyncAction(async () => {
-    await stores.lastBackupAt.getState().setValue(unconfirmedBackupAt);
-    showMessage('Backed up');
+    if (sharedBackup?.isComplete) {
+      await stores.lastBackupAt.getState().setValue(sharedBackup.createdAt);
+      showMessage('Backed up');
+    } else {
+      showMessage('Backed up, but some entries were left out');
+    }
     navigation.goBack();
   });
 
@@ -69,14 +74,14 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         />
         <SummaryList title="In this backup" lines={[...contentLines, 'Your route and settings']} />
       </ScrollScreen>
-      {unconfirmedBackupAt !== null && (
+      {sharedBackup !== null && (
         <ConfirmDialog
           title="Did you save the file?"
           message="Choose Yes only if you saved or sent it."
           confirmLabel="Yes, saved"
           cancelLabel="No"
           onConfirm={confirmBackup}
-          onCancel={() => setUnconfirmedBackupAt(null)}
+          onCancel={() => setSharedBackup(null)}
         />
       )}
     </LoadBoundary>

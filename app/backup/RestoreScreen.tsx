@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { SummaryList } from '@/src/components/backup/SummaryList';
 import { ActionButton } from '@/src/components/controls/ActionButton';
@@ -29,34 +29,42 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
   const loadState = useBackupStores();
   const [backup, setBackup] = useState<Backup | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const changeLines = useMemo(
-    () => (backup ? describeRestore(previewRestore(stores, backup)) : []),
-    [stores, backup],
-  );
+  const [changeLines, setChangeLines] = useState<string[]>([]);
   const hasChanges = changeLines.length > 0;
   useAnnouncement(errorMessage);
 
-  const chooseFile = useAsyncAction(async () => {
+  function showBackup(chosenBackup: Backup | null): void {
+    setBackup(chosenBackup);
+    setChangeLines(chosenBackup ? describeRestore(previewRestore(stores, chosenBackup)) : []);
+  }
+
+  async function retryLoad(): Promise<void> {
+    await loadState.loadState();
+    showBackup(backup);
+  }
+
+  const chooseFileAction = useAsyncAction(async () => {
     const file = await fileSystem.pickFile();
     if (file) {
-      setBackup(null);
+      showBackup(null);
       setErrorMessage(null);
       const result = await readBackupFile(file);
       if ('backup' in result) {
-        setBackup(result.backup);
+        await stores.recordDraft.getState().loadState();
+        showBackup(result.backup);
       } else {
         setErrorMessage(result.errorMessage);
       }
     }
   }, 'Could not read that file. Nothing has been changed.');
 
-  const restore = useAsyncAction(async (confirmedBackup: Backup) => {
+  const restoreAction = useAsyncAction(async (confirmedBackup: Backup) => {
     const isOnboarding = stores.profile.getState().value === null;
     await waitForPaint();
     await restoreBackup(stores, confirmedBackup);
     showMessage('Backup restored');
     // During onboarding, the restored profile makes the navigator replace this screen.
-    if (!isOnboarding) {
+    if (!isOnboarding && navigation.isFocused()) {
       navigation.popTo('Home');
     }
   }, 'The restore did not finish. Nothing was lost. Free some space, then restore again.');
@@ -67,16 +75,16 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         label={backup ? 'Choose another file' : 'Choose backup file'}
         icon="folder-open-outline"
         variant={hasChanges ? 'secondary' : 'primary'}
-        isLoading={chooseFile.isPending}
-        isDisabled={restore.isPending}
-        onPress={chooseFile.runAction}
+        isLoading={chooseFileAction.isPending}
+        isDisabled={restoreAction.isPending}
+        onPress={chooseFileAction.runAction}
       />
       {backup && hasChanges && (
         <ActionButton
           label="Restore"
           icon="backup-restore"
-          isLoading={restore.isPending}
-          onPress={() => restore.runAction(backup)}
+          isLoading={restoreAction.isPending}
+          onPress={() => restoreAction.runAction(backup)}
         />
       )}
     </>
@@ -86,7 +94,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     <LoadBoundary states={[loadState]} subject="saved data">
       <ScrollScreen footer={footer}>
         <UnreadableDataWarning
-          collection={loadState}
+          collection={{ ...loadState, loadState: retryLoad }}
           subject="entries"
           message="A restore will not overwrite them. It adds back any that are in the backup."
         />

@@ -13,5 +13,11 @@ export function describeRestore(preview: RestorePreview): string[] {
       lines.push(`Update ${formatCount(updatedCount, ITEM_NOUNS[name])} with later edits`);
     }
   }
-  return preview.hasNewPreferences ? [...lines, 'Add settings that this phone lacks'] : lines;
+  if (preview.hasNewPreferences) {
+    lines.push('Add settings that this phone lacks');
+  }
+  if (preview.replacesDraft) {
+    lines.push('Replace your unsaved changes to 1 record');
+  }
+  return lines;
 }

@@ -13,7 +13,7 @@ import { formatResultGroups } from '@/src/models/calculators/resultGroups';
 import { spacing } from '@/src/themes/spacing';
 
 import { useOpenCalculator } from './useOpenCalculator';
-import { useAddRecord } from '../records/useAddRecord';
+import { useOpenNewRecord } from '../records/useOpenNewRecord';
 
 interface CalculatorResultsProps {
   calculatorId: CalculatorId;
@@ -23,7 +23,7 @@ interface CalculatorResultsProps {
 export function CalculatorResults({ calculatorId, output }: CalculatorResultsProps): ReactElement {
   const { calculation, resultGroups, hasHighDose, recordPrefill } = output;
   const openCalculator = useOpenCalculator();
-  const addRecord = useAddRecord();
+  const openNewRecord = useOpenNewRecord();
   useAnnouncement(formatResultGroups(resultGroups));
 
   return (
@@ -48,7 +48,7 @@ export function CalculatorResults({ calculatorId, output }: CalculatorResultsPro
           label="Save as record"
           icon="clipboard-plus-outline"
           variant="secondary"
-          onPress={() => addRecord(recordPrefill)}
+          onPress={() => openNewRecord({ kind: 'new', prefill: recordPrefill })}
         />
       )}
       {getResultTargets(calculatorId).map(({ targetId, inputName }) => (

@@ -20,6 +20,7 @@ export function ChooseHoldingScreen({ navigation }: ScreenProps<'ChooseHolding'>
 
   return (
     <ListScreen
+      hasSearchField
       header={
         <>
           <SearchField label="Search holdings" query={query} onChangeQuery={setQuery} />

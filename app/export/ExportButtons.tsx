@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
 import { type ExportFormat, useRecordExport } from '@/src/hooks/export/useRecordExport';
 import { canPrintRecordCount } from '@/src/models/export/pdf/recordsHtml';
 import type { RecordSelection } from '@/src/models/export/recordSelection';

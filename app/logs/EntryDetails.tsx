@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
-import { ConfirmedActionButton } from '@/src/components/controls/ConfirmedActionButton';
+import { ConfirmedActionButton } from '@/src/components/dialogs/ConfirmedActionButton';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { useLogEntry } from '@/src/hooks/logs/useLogEntry';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';

@@ -5,8 +5,8 @@ import { Text } from 'react-native-paper';
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
 import { IconActionButton } from '@/src/components/controls/IconActionButton';
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
-import { ModalDialog } from '@/src/components/feedback/ModalDialog';
+import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
+import { ModalDialog } from '@/src/components/dialogs/ModalDialog';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { Countdown } from '@/src/components/mockTest/Countdown';
@@ -107,18 +107,20 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
       {activeDialog === 'grid' && (
         <ModalDialog
           title={`${unansweredCount} unanswered, ${mockTest.flagged.filter(Boolean).length} flagged`}
+          buttons={
+            <>
+              <ActionButton
+                label="Close"
+                variant="secondary"
+                onPress={() => setActiveDialog(null)}
+                style={rowButtonStyle}
+              />
+              {finishButton}
+            </>
+          }
           onDismiss={() => setActiveDialog(null)}
         >
           <QuestionGrid mockTest={mockTest} onSelect={showQuestion} />
-          <ButtonRow>
-            <ActionButton
-              label="Close"
-              variant="secondary"
-              onPress={() => setActiveDialog(null)}
-              style={rowButtonStyle}
-            />
-            {finishButton}
-          </ButtonRow>
         </ModalDialog>
       )}
       {activeDialog === 'submit' && (

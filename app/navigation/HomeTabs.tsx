@@ -36,7 +36,6 @@ export function HomeTabs({ navigation }: ScreenProps<'Home'>): ReactElement {
     <Tabs.Navigator
       screenOptions={({ route }) => ({
         header: renderHeader,
-        tabBarAccessibilityLabel: `${route.name} tab`,
         tabBarIcon: ({ focused, color }) => (
           <Icon
             source={TAB_ICONS[route.name][focused ? 'focused' : 'unfocused']}

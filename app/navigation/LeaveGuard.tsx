@@ -1,7 +1,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
 
 import { useRootNavigation } from './rootStack';
 

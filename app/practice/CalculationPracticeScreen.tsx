@@ -5,40 +5,39 @@ import { PracticeQuestion } from '@/src/components/question/PracticeQuestion';
 import { generateCalculationQuestion } from '@/src/models/calculationPractice/generateCalculationQuestion';
 import { CALCULATOR_IDS, type CalculatorId } from '@/src/models/calculators';
 import type { MultipleChoiceQuestion } from '@/src/models/content/question';
-import { shuffleItems } from '@/src/utils/random';
+import { getRandomItem } from '@/src/utils/random';
 
 import type { ScreenProps } from '../navigation/rootStack';
 
 function generateQuestion(calculatorId: CalculatorId | undefined): MultipleChoiceQuestion {
-  return generateCalculationQuestion(
-    calculatorId ?? shuffleItems(CALCULATOR_IDS, Math.random)[0],
-    Math.random,
-  );
+  return generateCalculationQuestion(calculatorId ?? getRandomItem(CALCULATOR_IDS, Math.random), Math.random);
 }
 
 export function CalculationPracticeScreen({ route }: ScreenProps<'CalculationPractice'>): ReactElement {
   const { calculatorId } = route.params;
   const [question, setQuestion] = useState(() => generateQuestion(calculatorId));
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  const [earlierMarks, setEarlierMarks] = useState<boolean[]>([]);
-  const marks = [...earlierMarks, chosenIndex === question.correctIndex];
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [previousCorrectCount, setPreviousCorrectCount] = useState(0);
+  const correctCount = previousCorrectCount + (chosenIndex === question.correctIndex ? 1 : 0);
 
   function showNextQuestion(): void {
-    setEarlierMarks(marks);
+    setQuestionIndex(questionIndex + 1);
+    setPreviousCorrectCount(correctCount);
     setQuestion(generateQuestion(calculatorId));
     setChosenIndex(null);
   }
 
   return (
     <PracticeQuestion
-      key={marks.length}
+      questionIndex={questionIndex}
       question={question}
       chosenIndex={chosenIndex}
       onChoose={setChosenIndex}
       onNext={showNextQuestion}
     >
       <SecondaryText>
-        Sum {marks.length} · {marks.filter(Boolean).length} correct so far
+        Sum {questionIndex + 1} · {correctCount} correct so far
       </SecondaryText>
     </PracticeQuestion>
   );

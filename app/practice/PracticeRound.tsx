@@ -15,6 +15,7 @@ import { formatCount } from '@/src/utils/formatCount';
 
 import { PracticeSummary } from './PracticeSummary';
 import { LabelPreview } from '../labels/LabelPreview';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { LockedState } from '../navigation/LockedState';
 
 /** The height of the question relative to that of a pinned label. */
@@ -44,6 +45,7 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
         variant="secondary"
         onPress={session.retryUnsavedAnswers}
       />
+      <LeaveGuard isActive />
     </StatusCard>
   );
 
@@ -52,6 +54,8 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
       <PracticeSummary
         questionCount={questions.length}
         missedQuestions={session.missedQuestions}
+        // A new round would discard the unsaved answers of this one.
+        isRepeatDisabled={session.unsavedAnswerCount > 0}
         onRepeat={() => onRepeat(session.missedQuestions)}
       >
         {unsavedAnswersCard}
@@ -66,7 +70,7 @@ export function PracticeRound({ questions, renderPinnedLabel, onRepeat }: Practi
       {renderPinnedLabel?.(question)}
       <View style={{ flex: QUESTION_FLEX }}>
         <PracticeQuestion
-          key={question.id}
+          questionIndex={session.questionIndex}
           question={question}
           sourceLine={getSourceLine(question)}
           chosenIndex={session.chosenIndex}

@@ -14,6 +14,7 @@ import { useRootNavigation } from '../navigation/rootStack';
 interface PracticeSummaryProps {
   questionCount: number;
   missedQuestions: readonly Question[];
+  isRepeatDisabled: boolean;
   onRepeat: () => void;
   children: ReactNode;
 }
@@ -22,6 +23,7 @@ interface PracticeSummaryProps {
 export function PracticeSummary({
   questionCount,
   missedQuestions,
+  isRepeatDisabled,
   onRepeat,
   children,
 }: PracticeSummaryProps): ReactElement {
@@ -48,6 +50,7 @@ export function PracticeSummary({
             <ActionButton
               label={`Try the ${missedQuestions.length} you missed again`}
               icon="refresh"
+              isDisabled={isRepeatDisabled}
               onPress={onRepeat}
             />
           )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmedActionButton } from '@/src/components/controls/ConfirmedActionButton';
+import { ConfirmedActionButton } from '@/src/components/dialogs/ConfirmedActionButton';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { useShowMessage } from '@/src/hooks/useShowMessage';

@@ -51,12 +51,7 @@ export function DraftResumePrompt({
     );
   }
   if (!pendingDraft) {
-    return (
-      <UnreadableDataWarning
-        collection={{ ...draftState, unreadablePageCount: 0 }}
-        subject="unsaved changes"
-      />
-    );
+    return <UnreadableDataWarning collection={draftState} subject="unsaved changes" />;
   }
 
   const resumeDraft = (): void => onResume(pendingDraft.draft);

@@ -10,7 +10,7 @@ import { useStores } from '@/src/contexts/StoresContext';
 
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { DraftResumePrompt } from './DraftResumePrompt';
-import { useRepeatJob } from './useRepeatJob';
+import { useOpenNewRecord } from './useOpenNewRecord';
 import type { ScreenProps } from '../navigation/rootStack';
 
 export function RecordDetailsScreen({ route, navigation }: ScreenProps<'RecordDetails'>): ReactElement {
@@ -18,7 +18,7 @@ export function RecordDetailsScreen({ route, navigation }: ScreenProps<'RecordDe
   const record = useStore(useStores().applicationRecords, ({ items }) =>
     items.find(({ id }) => id === recordId),
   );
-  const repeatJob = useRepeatJob(recordId);
+  const openNewRecord = useOpenNewRecord();
   if (!record) {
     return <EmptyState icon="delete-outline" title="This record has been deleted" />;
   }
@@ -33,7 +33,12 @@ export function RecordDetailsScreen({ route, navigation }: ScreenProps<'RecordDe
             onPress={() => navigation.navigate('RecordEditor', { kind: 'edit', recordId })}
             style={rowButtonStyle}
           />
-          <ActionButton label="Repeat job" icon="repeat" onPress={repeatJob} style={rowButtonStyle} />
+          <ActionButton
+            label="Repeat job"
+            icon="repeat"
+            onPress={() => openNewRecord({ kind: 'repeat', recordId })}
+            style={rowButtonStyle}
+          />
         </ButtonRow>
       }
     >

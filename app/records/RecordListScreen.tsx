@@ -13,8 +13,7 @@ import type { ApplicationRecord } from '@/src/models/records/applicationRecord';
 import { isFullyLoaded } from '@/src/stores/storage/collectionSlice';
 
 import { RecordListHeader } from './RecordListHeader';
-import { useAddRecord } from './useAddRecord';
-import { useRepeatJob } from './useRepeatJob';
+import { useOpenNewRecord } from './useOpenNewRecord';
 import { useRootNavigation } from '../navigation/rootStack';
 
 const NO_RECORDS_STATE = (
@@ -36,12 +35,12 @@ const NO_MATCHES_STATE = (
 // Memoised so that a keystroke in the search field does not render the rows that stay.
 const RecordRow = memo(function RecordRow({ record }: { record: ApplicationRecord }): ReactElement {
   const navigation = useRootNavigation();
-  const repeatJob = useRepeatJob(record.id);
+  const openNewRecord = useOpenNewRecord();
   return (
     <RecordCard
       record={record}
       onOpen={() => navigation.navigate('RecordDetails', { recordId: record.id })}
-      onRepeat={repeatJob}
+      onRepeat={() => openNewRecord({ kind: 'repeat', recordId: record.id })}
     />
   );
 });
@@ -49,7 +48,7 @@ const RecordRow = memo(function RecordRow({ record }: { record: ApplicationRecor
 export function RecordListScreen(): ReactElement {
   const navigation = useRootNavigation();
   const recordState = useLoadedStore(useStores().applicationRecords);
-  const addRecord = useAddRecord();
+  const openNewRecord = useOpenNewRecord();
   const [query, setQuery] = useState('');
   const matchingRecords = useRecordSearch(recordState.items, query);
 
@@ -59,12 +58,13 @@ export function RecordListScreen(): ReactElement {
   function startNewRecord(): void {
     // The current query would probably hide the new record.
     setQuery('');
-    addRecord();
+    void openNewRecord({ kind: 'new' });
   }
 
   return (
     <LoadBoundary states={[recordState]} subject="records">
       <ListScreen
+        hasSearchField={recordState.items.length > 0}
         items={matchingRecords}
         getKey={(record) => record.id}
         renderItem={(record) => <RecordRow record={record} />}

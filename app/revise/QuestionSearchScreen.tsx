@@ -35,6 +35,7 @@ export function QuestionSearchScreen(): ReactElement {
 
   return (
     <ListScreen
+      hasSearchField
       items={results}
       getKey={(question) => question.id}
       renderItem={(question) => (

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
@@ -51,6 +52,9 @@ export function PaywallOffer({ request }: { request: BillingRequest }): ReactEle
           {retryButton}
         </StatusCard>
       )}
+      <Text accessibilityRole="header" variant="headlineSmall">
+        For the test and the job
+      </Text>
       <PlanPicker
         products={products}
         isLoading={productsState.status === 'loading'}

@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '@/src/components/feedback/ConfirmDialog';
+import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
 import type { DateTimePickerProps } from '@/src/services/dateTimePicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';

@@ -126,7 +126,7 @@ export function findContentErrors(content: Content): string[] {
   const checkedQuestions = content.questions.filter((question) => question.isSourceChecked);
   return [
     ...content.topics
-      .filter(({ order, isFree }) => isFree !== order <= FREE_TOPICS_PER_BANK)
+      .filter(({ order, isFree }) => (order <= FREE_TOPICS_PER_BANK ? !isFree : isFree))
       .map(
         ({ id }) => `${id}: isFree must be true for the first ${FREE_TOPICS_PER_BANK} topics of a bank only.`,
       ),

@@ -22,7 +22,7 @@ export async function pressRadio(page: Page, name: string | RegExp): Promise<voi
 }
 
 export async function openTab(page: Page, name: 'Revise' | 'Tools' | 'Settings'): Promise<void> {
-  await page.getByLabel(`${name} tab`).click();
+  await page.getByRole('tab', { name }).click();
 }
 
 export async function openTool(page: Page, title: string): Promise<void> {

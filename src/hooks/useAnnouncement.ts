@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useServices } from '@/src/contexts/ServicesContext';
 
 /** Has the screen reader speak `text` on mount and when it changes. iOS has no live regions. */
 export function useAnnouncement(text: string | null): void {
+  const { screenReader } = useServices();
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      screenReader.announceText(text);
     }
-  }, [text]);
+  }, [screenReader, text]);
 }

@@ -2,6 +2,7 @@ import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { DateTimePickerComponent } from './dateTimePicker';
 import type { FileSystem } from './fileSystem/fileSystem';
+import type { ScreenReader } from './screenReader';
 import type { Speech } from './speech/speech';
 import type { KeyValueStorage } from './storage';
 
@@ -12,5 +13,6 @@ export interface Services {
   billing: Billing;
   fileSystem: FileSystem;
   speech: Speech;
+  screenReader: ScreenReader;
   DateTimePicker: DateTimePickerComponent;
 }

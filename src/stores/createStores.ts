@@ -4,6 +4,7 @@ import { type TestDates, testDatesSchema } from '@/src/models/revision/dailyTarg
 import type { Services } from '@/src/services/services';
 
 import { type CalculatorInputStore, createCalculatorInputStore } from './calculatorInputStore';
+import { createDialogStore, type DialogStore } from './dialogStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';
 import { createFieldLogStores, type FieldLogStores } from './logs/fieldLogStores';
 import { createMessageStore, type MessageStore } from './messageStore';
@@ -23,6 +24,7 @@ export interface Stores extends RecordStores, FieldLogStores {
   lastBackupAt: ValueStore<string>;
   calculatorInputs: CalculatorInputStore;
   messages: MessageStore;
+  dialogs: DialogStore;
 }
 
 export function createStores({
@@ -47,6 +49,7 @@ export function createStores({
     lastBackupAt: createValueStore(storage, 'lastBackupAt', instantSchema),
     calculatorInputs: createCalculatorInputStore(),
     messages: createMessageStore(),
+    dialogs: createDialogStore(),
     ...createRecordStores(dependencies),
     ...createFieldLogStores(dependencies),
   };

@@ -9,6 +9,9 @@ export const fontAssets = { Inter_400Regular, Inter_600SemiBold, ...MaterialComm
 export const regularFont = { fontFamily: 'Inter_400Regular', fontWeight: '400' } as const;
 export const semiBoldFont = { fontFamily: 'Inter_600SemiBold', fontWeight: '400' } as const;
 
+/** Paper's default for inputs is 1.5. */
+export const MAX_INPUT_FONT_SCALE = 2;
+
 const regular = { ...regularFont, letterSpacing: 0 };
 const semiBold = { ...semiBoldFont, letterSpacing: 0 };
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
 import { buildBackupText } from '@/dev/sampleData/backup';
 import { buildPopulatedUser } from '@/dev/sampleData/populatedUser';
+import { toRecordValues } from '@/src/forms/records/recordValues';
 import { advanceTimers, renderApp } from '@/test/renderApp';
 import { openTab, pressButton } from '@/test/userActions';
 
@@ -61,6 +63,32 @@ describe('restore', () => {
     await chooseValidBackup(await openRestoreFromSettings(buildPopulatedUser()));
 
     expect(screen.getByText('Everything in it is already on this phone.')).toBeOnTheScreen();
+  });
+
+  it('updates the preview once unreadable records have loaded', async () => {
+    const app = await renderApp(buildPopulatedUser());
+    app.services.storage.injectFailure('read', 'applicationRecords');
+    await openTab(app.user, 'Settings');
+    await pressButton(app.user, 'Restore from a backup');
+    await chooseValidBackup(app);
+    app.services.storage.clearFailure();
+
+    await pressButton(app.user, 'Try again');
+
+    expect(screen.getByText('Everything in it is already on this phone.')).toBeOnTheScreen();
+  });
+
+  it('lists a draft that a later edit in the backup would replace', async () => {
+    const record = buildApplicationRecord({ updatedAt: '2027-01-01T09:00:00.000Z' });
+    const recordDraft = {
+      recordId: record.id,
+      baseUpdatedAt: record.updatedAt,
+      values: toRecordValues(record),
+    };
+
+    await chooseValidBackup(await openRestoreFromSettings({ applicationRecords: [record], recordDraft }));
+
+    expect(screen.getByText('Replace your unsaved changes to 1 record')).toBeOnTheScreen();
   });
 
   it('offers Restore again after a failed write', async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/src/themes/spacing';
@@ -8,9 +8,9 @@ import { advanceTimers, renderApp } from '@/test/renderApp';
 import { enterText, openTool, pressButton, pressRadio, pressRow } from '@/test/userActions';
 
 async function calculateSpeed() {
-  const { user } = await launchCalculator('Forward speed');
-  await submitInputs(user, { Distance: '100', Time: '95' });
-  return user;
+  const app = await launchCalculator('Forward speed');
+  await submitInputs(app.user, { Distance: '100', Time: '95' });
+  return app;
 }
 
 describe('results', () => {
@@ -43,14 +43,12 @@ describe('results', () => {
   });
 
   it('announces the result on every press of Calculate', async () => {
-    const user = await calculateSpeed();
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const { user, services } = await calculateSpeed();
+    services.screenReader.announceText.mockClear();
 
     await pressButton(user, 'Calculate');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      'Result. Forward speed: 3.79 km/h.',
-    );
+    expect(services.screenReader.announceText).toHaveBeenCalledWith('Result. Forward speed: 3.79 km/h.');
   });
 
   it('dismisses the keyboard and scrolls to the result', async () => {
@@ -64,7 +62,7 @@ describe('results', () => {
   });
 
   it('clears the result when a number is edited', async () => {
-    const user = await calculateSpeed();
+    const { user } = await calculateSpeed();
 
     await enterText(user, 'Time', '90');
 
@@ -113,7 +111,7 @@ describe('errors', () => {
 
 describe('inputs', () => {
   it('keeps the inputs when the calculator is reopened', async () => {
-    const user = await calculateSpeed();
+    const { user } = await calculateSpeed();
     await pressButton(user, 'Back');
 
     await pressRow(user, 'Forward speed');
@@ -122,7 +120,7 @@ describe('inputs', () => {
   });
 
   it('does not share inputs between calculators', async () => {
-    const user = await calculateSpeed();
+    const { user } = await calculateSpeed();
     await pressButton(user, 'Back');
 
     await pressRow(user, 'Nozzle output');
@@ -131,7 +129,7 @@ describe('inputs', () => {
   });
 
   it('carries the speed and the output through to the product per tank', async () => {
-    const user = await calculateSpeed();
+    const { user } = await calculateSpeed();
     await pressButton(user, 'Use in Application volume');
     await pressButton(user, 'Back');
     await pressButton(user, 'Back');

@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { queryPaywallHeader } from '@/test/billing/paywallActions';
 import { advanceTimers, renderApp } from '@/test/renderApp';
-import { enterText, getRow, matchRowTitle, openTool, pressButton } from '@/test/userActions';
+import { batchPresses, enterText, getRow, openTool, pressButton } from '@/test/userActions';
 
 async function openEditor() {
   const app = await renderApp({ isPro: true });
@@ -30,15 +30,14 @@ describe('saving', () => {
     expect(services.storage.writtenKeys).not.toContain('cpdEntries:0000');
   });
 
-  it('stores one entry on a double tap', async () => {
-    await openFilledEditor();
+  it('writes once on a double tap', async () => {
+    const { services } = await openFilledEditor();
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    batchPresses([saveButton, saveButton]);
     await advanceTimers();
 
-    expect(screen.getAllByRole('button', { name: matchRowTitle('Drift course') })).toHaveLength(1);
+    expect(services.storage.writtenKeys.filter((key) => key === 'cpdEntries:0000')).toHaveLength(1);
   });
 
   it('reports a failed write and keeps the typed text', async () => {
@@ -64,7 +63,7 @@ describe('saving', () => {
 });
 
 describe('leaving', () => {
-  it('closes without a question when nothing has changed', async () => {
+  it('closes without a confirmation dialog when nothing has changed', async () => {
     const { user } = await openEditor();
 
     await pressButton(user, 'Back');

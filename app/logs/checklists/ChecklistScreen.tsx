@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/src/components/controls/ListRow';
 import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
+import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { Section } from '@/src/components/layout/Section';
@@ -12,8 +13,9 @@ import { getChecklist } from '@/src/data/checklists';
 import { useCurrentRun } from '@/src/hooks/logs/useCurrentRun';
 import { useRunHistory } from '@/src/hooks/logs/useRunHistory';
 import { useLoadedStore } from '@/src/hooks/useLoadedStore';
+import { useToday } from '@/src/hooks/useToday';
 import { FOLLOW_LABEL_NOTICE } from '@/src/models/content/notices';
-import { formatDateTime } from '@/src/models/dates';
+import { formatDate, formatDateTime } from '@/src/models/dates';
 import { type ChecklistKind, getCurrentItems } from '@/src/models/logs/checklist';
 
 import { type ScreenProps, useRootNavigation } from '../../navigation/rootStack';
@@ -22,7 +24,8 @@ function LoadedChecklist({ kind }: { kind: ChecklistKind }): ReactElement {
   const navigation = useRootNavigation();
   const checklist = getChecklist(kind);
   const runs = useRunHistory(kind);
-  const { tickedItemIds, setTicks, saveRun } = useCurrentRun(kind);
+  const today = useToday();
+  const { tickedItemIds, startDate, setTicks, saveRun } = useCurrentRun(kind);
 
   return (
     <ScrollScreen
@@ -35,6 +38,13 @@ function LoadedChecklist({ kind }: { kind: ChecklistKind }): ReactElement {
         />
       }
     >
+      {startDate !== undefined && startDate < today && (
+        <StatusCard
+          tone="warning"
+          title={`Ticks left from ${formatDate(startDate)}`}
+          message="If this is a new job, tap Reset and check everything again."
+        />
+      )}
       <ListRow
         title="History"
         description={
@@ -47,9 +57,10 @@ function LoadedChecklist({ kind }: { kind: ChecklistKind }): ReactElement {
           {section.items.map((item) => (
             <ChecklistRow
               key={item.id}
+              itemId={item.id}
               text={item.text}
               isTicked={tickedItemIds.includes(item.id)}
-              onChange={(isTicked) => setTicks([item.id], isTicked)}
+              onChange={setTicks}
             />
           ))}
         </Section>

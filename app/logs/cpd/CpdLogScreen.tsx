@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/src/components/controls/ListRow';
-import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
+import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useLoadedStore } from '@/src/hooks/useLoadedStore';
 import { formatDate } from '@/src/models/dates';
@@ -16,24 +16,28 @@ export function CpdLogScreen({ navigation }: ScreenProps<'CpdLog'>): ReactElemen
   const { cpdEntries, cpdScheme } = useStores();
   const scheme = useLoadedStore(cpdScheme);
   return (
-    <LoadBoundary states={[scheme]} subject="CPD log">
-      <EntryList
-        log="cpdEntries"
-        store={cpdEntries}
-        subject="CPD entries"
-        emptyIcon="certificate-outline"
-        emptyMessage="This is your own tally. You still need to claim your points from your scheme."
-        addLabel="Add CPD entry"
-        onAdd={() => navigation.navigate('CpdEditor', {})}
-        header={<CpdSummary scheme={scheme.value ?? DEFAULT_CPD_SCHEME} />}
-        renderEntry={(entry) => (
-          <ListRow
-            title={entry.activity}
-            description={`${formatDate(entry.date)} · ${formatCount(entry.points, 'point')}`}
-            onPress={() => navigation.navigate('CpdEntry', { entryId: entry.id })}
-          />
-        )}
-      />
-    </LoadBoundary>
+    <EntryList
+      log="cpdEntries"
+      store={cpdEntries}
+      subject="CPD entries"
+      emptyIcon="certificate-outline"
+      emptyMessage="This is your own tally. You still need to claim your points from your scheme."
+      addLabel="Add CPD entry"
+      onAdd={() => navigation.navigate('CpdEditor', {})}
+      header={
+        scheme.status === 'loaded' ? (
+          <CpdSummary scheme={scheme.value ?? DEFAULT_CPD_SCHEME} />
+        ) : (
+          <UnreadableDataWarning collection={scheme} subject="scheme details" />
+        )
+      }
+      renderEntry={(entry) => (
+        <ListRow
+          title={entry.activity}
+          description={`${formatDate(entry.date)} · ${formatCount(entry.points, 'point')}`}
+          onPress={() => navigation.navigate('CpdEntry', { entryId: entry.id })}
+        />
+      )}
+    />
   );
 }

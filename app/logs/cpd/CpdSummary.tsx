@@ -5,9 +5,8 @@ import { ListRow } from '@/src/components/controls/ListRow';
 import { Section } from '@/src/components/layout/Section';
 import { ValueList } from '@/src/components/layout/ValueList';
 import { CpdYearCard } from '@/src/components/logs/CpdYearCard';
-import { useServices } from '@/src/contexts/ServicesContext';
 import { useStores } from '@/src/contexts/StoresContext';
-import { toCalendarDate } from '@/src/models/dates';
+import { useToday } from '@/src/hooks/useToday';
 import { calculateYearTotals, formatSchemeYear } from '@/src/models/logs/cpdPoints';
 import type { CpdSchemeSettings } from '@/src/models/logs/cpdScheme';
 import { formatCount } from '@/src/utils/formatCount';
@@ -18,7 +17,7 @@ import { useFeatureGate } from '../../navigation/useFeatureGate';
 /** The part of the CPD log above its entries: the totals by scheme year, and the link to the scheme. */
 export function CpdSummary({ scheme }: { scheme: CpdSchemeSettings }): ReactElement {
   const navigation = useRootNavigation();
-  const today = toCalendarDate(useServices().clock.getNow());
+  const today = useToday();
   const entries = useStore(useStores().cpdEntries, (state) => state.items);
   const { isLocked, openScreenIfUnlocked } = useFeatureGate('cpdLog');
   const { currentTotal, earlierTotals } = calculateYearTotals(entries, scheme.startMonth, today);

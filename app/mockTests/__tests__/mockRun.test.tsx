@@ -18,6 +18,26 @@ describe('a running mock test', () => {
     expect(screen.getByText('Question 29 of 40')).toBeOnTheScreen();
   });
 
+  it('re-renders only the countdown on a tick', async () => {
+    const { services } = await resumeMockTest();
+    // Paper builds a new style array on each render of a text.
+    const previousStyle = screen.getByText('Question 29 of 40').props.style;
+
+    services.clock.advanceTime({ seconds: 1 });
+    await advanceTimers(1000);
+
+    expect(screen.getByText('59:59 left')).toBeOnTheScreen();
+    expect(screen.getByText('Question 29 of 40').props.style).toBe(previousStyle);
+  });
+
+  it('hides the question from screen readers while a dialog is open', async () => {
+    const { user } = await resumeMockTest();
+
+    await pressButton(user, 'All questions');
+
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+
   it('gives no feedback on an answer', async () => {
     const { user } = await resumeMockTest();
 

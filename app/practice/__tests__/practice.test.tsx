@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildTopicAttempts } from '@/dev/sampleData/attempts';
 import { getTopicQuestions } from '@/src/data/questionBank';
 import { answerQuestion, answerQuestions, getDisplayedQuestion, getOption } from '@/test/questionActions';
-import { relaunchApp, renderApp } from '@/test/renderApp';
-import { changeAppState, getRow, pressButton, pressRow } from '@/test/userActions';
+import { advanceTimers, relaunchApp, renderApp } from '@/test/renderApp';
+import { batchPresses, changeAppState, getRow, pressButton, pressRow } from '@/test/userActions';
 
 const TOPIC = 'Rodent biology and behaviour';
 const questions = getTopicQuestions('rodent-02');
@@ -30,13 +30,14 @@ describe('topic practice', () => {
     expect(getOption(questions[0].correctIndex)).toHaveAccessibleName(/Right answer$/);
   });
 
-  it('stores only the first of two taps', async () => {
-    const { user, services } = await openTopic();
+  it('stores only the first of two taps that arrive before a render', async () => {
+    const { services } = await openTopic();
+    const options = [getOption(0), getOption(1)];
 
-    await answerQuestion(user, false);
-    await answerQuestion(user, true);
+    batchPresses(options);
+    await advanceTimers();
 
-    expect(JSON.parse(services.storage.entries.get('attempts:0000'))).toMatchObject([{ correct: false }]);
+    expect(JSON.parse(services.storage.entries.get('attempts:0000'))).toMatchObject([{ chosenIndex: 0 }]);
   });
 
   it('keeps progress after a relaunch', async () => {
@@ -81,6 +82,16 @@ describe('topic practice', () => {
     await answerQuestion(user, true);
 
     expect(screen.getByText('1 answer not saved')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards an unsaved answer', async () => {
+    const { user, services } = await openTopic();
+    services.storage.injectFailure('write');
+    await answerQuestion(user, true);
+
+    await pressButton(user, 'Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('saves every unsaved answer on a retry', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildApplicationRecord } from '@/dev/sampleData/applicationRecords';
 import { SAVE_FAILED_MESSAGE } from '@/src/hooks/useAsyncAction';
@@ -10,7 +10,15 @@ import {
   readStoredRecords,
 } from '@/test/recordActions';
 import { advanceTimers } from '@/test/renderApp';
-import { enterText, getRow, pressButton, pressRadio, pressRow } from '@/test/userActions';
+import {
+  batchPresses,
+  changeAppState,
+  enterText,
+  getRow,
+  pressButton,
+  pressRadio,
+  pressRow,
+} from '@/test/userActions';
 
 describe('record editor', () => {
   it('saves a record with only the required fields, and marks it incomplete', async () => {
@@ -51,7 +59,6 @@ describe('record editor', () => {
     await pressButton(user, 'Start time: now');
     services.clock.advanceTime({ minutes: 90 });
     await pressButton(user, 'End time: now');
-    expect(screen.getByText('Total hours: 1 h 30 min')).toBeOnTheScreen();
     await pressButton(user, 'Save record');
 
     expect(readStoredRecords(services)).toMatchObject([
@@ -64,6 +71,23 @@ describe('record editor', () => {
         products: record.products,
       },
     ]);
+  });
+
+  it('shows the total hours', async () => {
+    const { user } = await openRecordList({ applicationRecords: [buildApplicationRecord()] });
+
+    await editRecord(user);
+
+    expect(screen.getByText('Total hours: 45 min')).toBeOnTheScreen();
+  });
+
+  it('removes the Now buttons once the date is not today', async () => {
+    const { services } = await openNewRecord();
+
+    services.clock.advanceTime({ days: 1 });
+    await changeAppState('active');
+
+    expect(screen.queryAllByRole('button', { name: /: now$/ })).toEqual([]);
   });
 
   it('changes only the edited fields of an existing record', async () => {
@@ -85,8 +109,7 @@ describe('record editor', () => {
     await fillRequiredFields(user);
     const saveButton = screen.getByRole('button', { name: 'Save record' });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    batchPresses([saveButton, saveButton]);
     await advanceTimers();
 
     expect(services.storage.writtenKeys.filter((key) => key.startsWith('applicationRecords'))).toHaveLength(

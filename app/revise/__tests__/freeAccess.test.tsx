@@ -8,12 +8,12 @@ import { answerQuestions } from '@/test/questionActions';
 import { renderApp } from '@/test/renderApp';
 import { pressButton, pressRow } from '@/test/userActions';
 
+it('unlocks 138 questions for a free user', () => {
+  expect(getUnlockedQuestions(BANKS, false)).toHaveLength(138);
+});
+
 describe('a free user with mistakes in paid topics', () => {
   const attempts = buildTopicAttempts('pa1-04', 0, 28);
-
-  it('has 138 unlocked questions in all', () => {
-    expect(getUnlockedQuestions(BANKS, false)).toHaveLength(138);
-  });
 
   it('gets only free questions from Today', async () => {
     const { user } = await renderApp({ route: 'pa1', attempts });

@@ -5,6 +5,8 @@ import { ActivityIndicator, Icon, Text, TouchableRipple } from 'react-native-pap
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
+const RIPPLE_ALPHA_HEX = '33';
+
 interface ActionButtonProps {
   label: string;
   onPress: () => void;
@@ -52,6 +54,8 @@ export function ActionButton({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       borderless
+      // Paper's default ripple has no contrast on a primary button in the dark theme.
+      rippleColor={`${color}${RIPPLE_ALPHA_HEX}`}
       style={[styles.button, containerColors, { minHeight }, style]}
     >
       <View style={styles.content}>

@@ -6,7 +6,7 @@ import { StatusCard } from './StatusCard';
 import { ActionButton } from '../controls/ActionButton';
 
 interface UnreadableDataWarningProps {
-  collection: LoadableState & { unreadablePageCount: number };
+  collection: LoadableState & { unreadablePageCount?: number };
   /** What the collection holds, in the user's words: "records". */
   subject: string;
   message?: string;
@@ -18,7 +18,7 @@ export function UnreadableDataWarning({
   subject,
   message = 'They have not been changed or deleted. You can carry on with the rest.',
 }: UnreadableDataWarningProps): ReactElement | null {
-  if (collection.status !== 'failed' && collection.unreadablePageCount === 0) {
+  if (collection.status !== 'failed' && !collection.unreadablePageCount) {
     return null;
   }
   return (

@@ -23,7 +23,7 @@ export function DateField({ name, label, hint }: FieldProps): ReactElement {
         valueText={calendarDate ? formatDate(calendarDate) : ''}
         initialValue={calendarDate ? parseISO(calendarDate) : now}
         maximumDate={endOfDay(now)}
-        isInvalid={fieldState.invalid}
+        errorMessage={fieldState.error?.message}
         onOpen={() => setNow(clock.getNow())}
         onConfirm={(date) => field.onChange(toCalendarDate(date))}
       />

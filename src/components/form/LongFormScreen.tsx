@@ -46,7 +46,8 @@ export function LongFormScreen({ fieldLabels, footer, children }: LongFormScreen
       scrollRef={scrollRef}
       footer={
         <>
-          <ErrorSummary fieldLabels={fieldLabels} />
+          {/* The key repeats the announcement on a submit with the same errors. */}
+          <ErrorSummary key={submitCount} fieldLabels={fieldLabels} />
           {footer}
         </>
       }

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerComponent, DateTimePickerProps } from '@/src/services/dateTimePicker';
 
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 
 const MONDAY = 1;
 

@@ -17,7 +17,7 @@ export function NumberField({ name, label, hint, unit }: FieldProps & { unit: st
         label={label}
         unit={unit}
         text={value}
-        isInvalid={fieldState.invalid}
+        errorMessage={fieldState.error?.message}
         onChangeText={onChange}
       />
     </FieldFrame>

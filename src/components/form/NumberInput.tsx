@@ -3,6 +3,7 @@ import type { RefCallBack } from 'react-hook-form';
 import { TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { MAX_INPUT_FONT_SCALE } from '@/src/themes/fonts';
 import { spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
@@ -12,7 +13,7 @@ interface NumberInputProps {
   label: string;
   unit: string;
   text: string;
-  isInvalid: boolean;
+  errorMessage: string | undefined;
   onChangeText: (text: string) => void;
   ref: RefCallBack;
 }
@@ -21,7 +22,7 @@ export function NumberInput({
   label,
   unit,
   text,
-  isInvalid,
+  errorMessage,
   onChangeText,
   ref,
 }: NumberInputProps): ReactElement {
@@ -30,12 +31,13 @@ export function NumberInput({
     <TextInput
       ref={ref}
       mode="outlined"
+      maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
       inputMode="decimal"
       accessibilityLabel={label}
-      accessibilityHint={`In ${unit}`}
+      accessibilityHint={errorMessage ?? `In ${unit}`}
       value={text}
       onChangeText={onChangeText}
-      error={isInvalid}
+      error={errorMessage !== undefined}
       // Paper's `TextInput.Affix` is invisible while the input is empty and unfocused.
       render={(inputProps) => (
         <View style={styles.row}>

@@ -12,7 +12,7 @@ import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
 interface PickerInputProps extends Omit<DateTimePickerProps, 'onDismiss'> {
   /** Empty when no value is set. */
   valueText: string;
-  isInvalid?: boolean;
+  errorMessage: string | undefined;
   /** Called as the picker opens, so that the caller can update props that depend on the current time. */
   onOpen?: () => void;
   /** Buttons shown beside the input. */
@@ -22,7 +22,7 @@ interface PickerInputProps extends Omit<DateTimePickerProps, 'onDismiss'> {
 /** An input that opens the date or time picker. Its accessibility label is "title, value". */
 export function PickerInput({
   valueText,
-  isInvalid = false,
+  errorMessage,
   children,
   onOpen,
   onConfirm,
@@ -49,12 +49,13 @@ export function PickerInput({
       <TouchableRipple
         role="button"
         aria-label={`${pickerProps.title}, ${displayText}`}
+        accessibilityHint={errorMessage}
         onPress={openPicker}
         borderless
         style={[
           rowButtonStyle,
           styles.input,
-          { backgroundColor: colors.surface, borderColor: isInvalid ? colors.error : colors.outline },
+          { backgroundColor: colors.surface, borderColor: errorMessage ? colors.error : colors.outline },
         ]}
       >
         <View style={styles.content}>

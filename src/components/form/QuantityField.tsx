@@ -26,7 +26,7 @@ export function QuantityField({ name, label, hint, range }: QuantityFieldProps):
         unit={quantity.unit}
         units={range.units}
         unitSuffix={range.unitSuffix}
-        isInvalid={fieldState.invalid}
+        errorMessage={fieldState.error?.message}
         onChangeText={(text) => onChange({ ...quantity, text })}
         onChangeUnit={(unit) => onChange({ ...quantity, unit })}
       />

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { MAX_INPUT_FONT_SCALE } from '@/src/themes/fonts';
 import { useColors } from '@/src/themes/theme';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -26,7 +27,9 @@ export function TextField({
       <TextInput
         ref={ref}
         mode="outlined"
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         accessibilityLabel={label}
+        accessibilityHint={fieldState.error?.message}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

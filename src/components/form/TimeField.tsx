@@ -12,10 +12,17 @@ import { ActionButton } from '../controls/ActionButton';
 interface TimeFieldProps extends FieldProps {
   /** The name of another field to validate again when this one changes. */
   dependentName?: string;
+  hasNowButton?: boolean;
 }
 
 /** An optional time with Now and Clear buttons. The form value is `HH:mm`, or an empty string. */
-export function TimeField({ name, label, hint, dependentName }: TimeFieldProps): ReactElement {
+export function TimeField({
+  name,
+  label,
+  hint,
+  dependentName,
+  hasNowButton = true,
+}: TimeFieldProps): ReactElement {
   const { clock } = useServices();
   const { field, fieldState } = useController({ name, rules: { deps: dependentName } });
   const timeOfDay: string = field.value;
@@ -27,7 +34,7 @@ export function TimeField({ name, label, hint, dependentName }: TimeFieldProps):
         mode="time"
         valueText={timeOfDay}
         initialValue={timeOfDay ? parseISO(`${toCalendarDate(now)}T${timeOfDay}`) : now}
-        isInvalid={fieldState.invalid}
+        errorMessage={fieldState.error?.message}
         onOpen={() => setNow(clock.getNow())}
         onConfirm={(date) => field.onChange(toTimeOfDay(date))}
       >
@@ -39,12 +46,14 @@ export function TimeField({ name, label, hint, dependentName }: TimeFieldProps):
             onPress={() => field.onChange('')}
           />
         )}
-        <ActionButton
-          label="Now"
-          accessibilityLabel={`${label}: now`}
-          variant="secondary"
-          onPress={() => field.onChange(toTimeOfDay(clock.getNow()))}
-        />
+        {hasNowButton && (
+          <ActionButton
+            label="Now"
+            accessibilityLabel={`${label}: now`}
+            variant="secondary"
+            onPress={() => field.onChange(toTimeOfDay(clock.getNow()))}
+          />
+        )}
       </PickerInput>
     </FieldFrame>
   );

@@ -7,6 +7,7 @@ import { getLabelImage } from '@/src/data/labelPanels/labelImages';
 import type { LabelPanel } from '@/src/models/content/labelPanel';
 import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
+import { waitForPaint } from '@/src/utils/waitForPaint';
 
 import { IconActionButton } from '../controls/IconActionButton';
 
@@ -26,7 +27,9 @@ export function ZoomableLabel({ labelPanel, children }: ZoomableLabelProps): Rea
   const { id, tradeName, width, height } = labelPanel;
 
   /** A label taller than the viewport starts centred. The library clamps `translateY` to the top edge. */
-  function showLabelTop(): void {
+  async function showLabelTop(): Promise<void> {
+    // The library measures its views in layout events of its own.
+    await waitForPaint();
     zoomRef.current?.setTransformState({ scale: 1, translateX: 0, translateY: height }, false);
   }
 
@@ -40,6 +43,7 @@ export function ZoomableLabel({ labelPanel, children }: ZoomableLabelProps): Rea
         accessible
         role="img"
         aria-label={`${tradeName} label`}
+        onLayout={showLabelTop}
 
         style={[styles.viewport, { backgroundColor: colors.outlineVariant }]}
       >
@@ -47,7 +51,6 @@ export function ZoomableLabel({ labelPanel, children }: ZoomableLabelProps): Rea
           <Image
             source={getLabelImage(id)}
             allowDownscaling={false}
-            onLoad={showLabelTop}
             style={{ width: viewportWidth, aspectRatio: width / height }}
           />
         </ResumableZoom>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/src/themes/spacing';
 
@@ -14,6 +15,12 @@ interface ListScreenProps<Item> {
   header?: ReactNode;
   emptyState?: ReactElement;
   footer?: ReactNode;
+  /** Keeps the items and `emptyState` clear of the keyboard. */
+  hasSearchField?: boolean;
+}
+
+function renderKeyboardAwareScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} />;
 }
 
 /** The body of a screen with a virtualised list. */
@@ -24,6 +31,7 @@ export function ListScreen<Item>({
   header,
   emptyState,
   footer,
+  hasSearchField = false,
 }: ListScreenProps<Item>): ReactElement {
   const contentPadding = useContentPadding(Boolean(footer));
   return (
@@ -33,7 +41,9 @@ export function ListScreen<Item>({
         keyExtractor={getKey}
         renderItem={({ item }) => renderItem(item)}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={emptyState}
+        // The wrapper stops `emptyState` from growing, which keeps it at the top.
+        ListEmptyComponent={hasSearchField ? <View>{emptyState}</View> : emptyState}
+        renderScrollComponent={hasSearchField ? renderKeyboardAwareScrollView : undefined}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentPadding, styles.content]}

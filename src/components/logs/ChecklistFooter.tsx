@@ -7,7 +7,7 @@ import { useShowMessage } from '@/src/hooks/useShowMessage';
 
 import { ActionButton } from '../controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
-import { ConfirmedActionButton } from '../controls/ConfirmedActionButton';
+import { ConfirmedActionButton } from '../dialogs/ConfirmedActionButton';
 import { ProgressMeter } from '../feedback/ProgressMeter';
 
 interface ChecklistFooterProps {

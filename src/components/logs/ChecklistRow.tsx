@@ -1,5 +1,5 @@
 import { Checkbox } from 'expo-checkbox';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 
@@ -7,13 +7,19 @@ import { sizes, spacing } from '@/src/themes/spacing';
 import { useColors } from '@/src/themes/theme';
 
 interface ChecklistRowProps {
+  itemId: string;
   text: string;
   isTicked: boolean;
-  onChange: (isTicked: boolean) => void;
+  onChange: (itemIds: string[], isTicked: boolean) => void;
 }
 
 /** The whole row is one checkbox. The inner box takes no touches and is hidden from screen readers. */
-export function ChecklistRow({ text, isTicked, onChange }: ChecklistRowProps): ReactElement {
+export const ChecklistRow = memo(function ChecklistRow({
+  itemId,
+  text,
+  isTicked,
+  onChange,
+}: ChecklistRowProps): ReactElement {
   const colors = useColors();
   const rowColors = isTicked
     ? { backgroundColor: colors.tint, borderColor: colors.primary }
@@ -25,7 +31,7 @@ export function ChecklistRow({ text, isTicked, onChange }: ChecklistRowProps): R
       role="checkbox"
       aria-label={text}
       aria-checked={isTicked}
-      onPress={() => onChange(!isTicked)}
+      onPress={() => onChange([itemId], !isTicked)}
       borderless
       style={[styles.row, rowColors]}
     >
@@ -45,7 +51,7 @@ export function ChecklistRow({ text, isTicked, onChange }: ChecklistRowProps): R
       </View>
     </TouchableRipple>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -20,6 +20,8 @@ const INCORRECT_FEEDBACK = { tone: 'error', title: 'Incorrect', icon: 'close-cir
 
 interface PracticeQuestionProps {
   question: MultipleChoiceQuestion;
+  /** A new value resets the scroll position. */
+  questionIndex: number;
   sourceLine?: string;
   chosenIndex: number | null;
   onChoose: (optionIndex: number) => void;
@@ -28,9 +30,10 @@ interface PracticeQuestionProps {
   children: ReactNode;
 }
 
-/** A screen body that asks one question and explains its answer. A new `key` resets the scroll position. */
+/** A screen body that asks one question and explains its answer. */
 export function PracticeQuestion({
   question,
+  questionIndex,
   sourceLine,
   chosenIndex,
   onChoose,
@@ -61,6 +64,7 @@ export function PracticeQuestion({
   return (
     <ScrollScreen
       scrollRef={scrollRef}
+      contentKey={questionIndex}
       footer={
         <ButtonRow>
           <ReadAloudButton text={spokenText} />

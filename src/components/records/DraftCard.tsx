@@ -7,7 +7,7 @@ import { MAX_TEXT_LENGTH } from '@/src/models/logEntry';
 
 import { ActionButton } from '../controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
-import { ConfirmedActionButton } from '../controls/ConfirmedActionButton';
+import { ConfirmedActionButton } from '../dialogs/ConfirmedActionButton';
 import { StatusCard } from '../feedback/StatusCard';
 
 const TEXT_BY_KIND: Record<PendingDraft['kind'], { title: string; resumeLabel: string }> = {

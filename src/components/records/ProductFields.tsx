@@ -9,7 +9,7 @@ import { spacing } from '@/src/themes/spacing';
 
 import { TotalField } from './TotalField';
 import { ActionButton } from '../controls/ActionButton';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { QuantityField } from '../form/QuantityField';
 import { TextField } from '../form/TextField';
 import { SurfaceCard } from '../layout/SurfaceCard';

@@ -1,36 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray } from 'react-hook-form';
 
 import { APPLICATION_VOLUME_RANGE } from '@/src/forms/ranges';
 import { getFieldLabels, RECORD_LABELS } from '@/src/forms/records/recordLabels';
 import { TREATED_AREA_RANGE, WIND_SPEED_RANGE } from '@/src/forms/records/recordRanges';
 import { BLANK_PRODUCT, type RecordValues } from '@/src/forms/records/recordValues';
 import { MAX_PRODUCT_COUNT } from '@/src/models/records/applicationRecord';
-import { formatJobDuration } from '@/src/models/records/jobDuration';
 
+import { JobTimeFields } from './JobTimeFields';
 import { ProductFields } from './ProductFields';
 import { WindDirectionField } from './WindDirectionField';
 import { ActionButton } from '../controls/ActionButton';
-import { DateField } from '../form/DateField';
 import type { FieldProps } from '../form/FieldFrame';
 import { LongFormScreen } from '../form/LongFormScreen';
 import { NumberField } from '../form/NumberField';
 import { QuantityField } from '../form/QuantityField';
 import { TextField } from '../form/TextField';
-import { TimeField } from '../form/TimeField';
 import { SecondaryText } from '../layout/SecondaryText';
 import { Section } from '../layout/Section';
 
 function getFieldProps(name: keyof typeof RECORD_LABELS): FieldProps {
   return { name, label: RECORD_LABELS[name] };
-}
-
-function JobDuration(): ReactElement | null {
-  const [startTime, endTime] = useWatch<RecordValues, ['startTime', 'endTime']>({
-    name: ['startTime', 'endTime'],
-  });
-  const duration = formatJobDuration(startTime, endTime);
-  return duration ? <SecondaryText>Total hours: {duration}</SecondaryText> : null;
 }
 
 /** The fields of a record. Each subscribes to its own value, so a keystroke renders only that field. */
@@ -40,10 +30,7 @@ export function RecordForm({ footer }: { footer: ReactNode }): ReactElement {
     <LongFormScreen fieldLabels={getFieldLabels(products.length)} footer={footer}>
       <SecondaryText>You need the date, area, product, dose and operator. The rest can wait.</SecondaryText>
       <Section title="When" gap="lg">
-        <DateField {...getFieldProps('date')} />
-        <TimeField {...getFieldProps('startTime')} dependentName="endTime" />
-        <TimeField {...getFieldProps('endTime')} />
-        <JobDuration />
+        <JobTimeFields />
       </Section>
       <Section title="Where" gap="lg">
         <TextField {...getFieldProps('holding')} autoCapitalize="words" />

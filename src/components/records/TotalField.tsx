@@ -45,7 +45,7 @@ export function TotalField({
         text={text}
         unit={unit}
         units={[doseUnit, SUBUNITS[doseUnit]]}
-        isInvalid={fieldState.invalid}
+        errorMessage={fieldState.error?.message}
         onChangeText={(nextText) => onChange({ text: nextText, unit })}
         onChangeUnit={(nextUnit) => onChange({ ...total, unit: nextUnit })}
       />

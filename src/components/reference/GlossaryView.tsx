@@ -36,6 +36,7 @@ export function GlossaryView({ card }: { card: GlossaryCard }): ReactElement {
 
   return (
     <ListScreen
+      hasSearchField
       items={items}
       getKey={(item) => (item === 'sources' ? item : item.term)}
       renderItem={renderItem}

@@ -21,7 +21,7 @@ export function BenefitList(): ReactElement {
   return (
     <SurfaceCard>
       <Text accessibilityRole="header" variant="titleLarge">
-        For the test and for the job
+        What you get
       </Text>
       {BENEFITS.map(({ icon, text }) => (
         <View key={icon} style={styles.benefit}>

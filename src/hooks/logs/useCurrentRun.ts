@@ -1,9 +1,10 @@
-import { startTransition, useOptimistic, useState } from 'react';
+import { startTransition, useCallback, useOptimistic, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useStores } from '@/src/contexts/StoresContext';
 import { getChecklist } from '@/src/data/checklists';
+import { toCalendarDate } from '@/src/models/dates';
 import type { ChecklistKind } from '@/src/models/logs/checklist';
 import { partitionItemIds } from '@/src/models/logs/checklistRun';
 import { applyTickChange, getTickedItemIds, type TickChange } from '@/src/models/logs/checklistTicks';
@@ -15,6 +16,8 @@ import { useShowMessage } from '../useShowMessage';
 interface CurrentRun {
   /** Includes changes whose writes are pending. */
   tickedItemIds: readonly string[];
+  /** The date of the first tick, or `undefined` if nothing is ticked. */
+  startDate: string | undefined;
   /** Applies at once. If the write fails, the change is reverted and the snackbar reports it. */
   setTicks: (itemIds: readonly string[], isTicked: boolean) => void;
   /** Stores the run and starts an empty one. Rejects, and keeps the ticks, if the run was not stored. */
@@ -37,17 +40,20 @@ export function useCurrentRun(kind: ChecklistKind): CurrentRun {
   });
   const runItemIds = partitionItemIds(getChecklist(kind), getTickedItemIds(ticks, kind, runId));
 
-  function setTicks(itemIds: readonly string[], isTicked: boolean): void {
-    const change: TickChange = { kind, runId, itemIds, isTicked };
-    startTransition(async () => {
-      applyOptimisticChange(change);
-      try {
-        await updateValue((value) => applyTickChange(value, change));
-      } catch {
-        showMessage(SAVE_FAILED_MESSAGE);
-      }
-    });
-  }
+  const setTicks = useCallback(
+    (itemIds: readonly string[], isTicked: boolean) => {
+      const change: TickChange = { kind, runId, itemIds, isTicked, date: toCalendarDate(clock.getNow()) };
+      startTransition(async () => {
+        applyOptimisticChange(change);
+        try {
+          await updateValue((value) => applyTickChange(value, change));
+        } catch {
+          showMessage(SAVE_FAILED_MESSAGE);
+        }
+      });
+    },
+    [applyOptimisticChange, clock, kind, runId, showMessage, updateValue],
+  );
 
   async function saveRun(): Promise<void> {
     const completedAt = clock.getNow().toISOString();
@@ -60,5 +66,7 @@ export function useCurrentRun(kind: ChecklistKind): CurrentRun {
     );
   }
 
-  return { tickedItemIds: runItemIds.tickedItemIds, setTicks, saveRun };
+  const { tickedItemIds } = runItemIds;
+  const startDate = tickedItemIds.length > 0 ? ticks?.[kind]?.startDate : undefined;
+  return { tickedItemIds, startDate, setTicks, saveRun };
 }

@@ -1,17 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useServices } from '@/src/contexts/ServicesContext';
-import { toCalendarDate } from '@/src/models/dates';
 import { type DailyQuestion, selectDailyQuestions } from '@/src/models/revision/dailyQuestions';
 import { calculateDailyTarget, type DailyTarget, getDaysLeft } from '@/src/models/revision/dailyTarget';
 
-import { useClockTick } from '../useClockTick';
+import { useToday } from '../useToday';
 import { useAttempts } from './useAttempts';
 import { useTestDate } from './useTestDate';
 import { useUnlockedQuestions } from './useUnlockedQuestions';
-
-const DATE_CHECK_INTERVAL_MS = 60_000;
 
 interface StudyPlan {
   dailyQuestions: DailyQuestion[];
@@ -20,12 +16,10 @@ interface StudyPlan {
 }
 
 export function useStudyPlan(): StudyPlan {
-  const { clock } = useServices();
   const questions = useUnlockedQuestions();
   const attempts = useAttempts();
   const { testDate } = useTestDate();
-  const [today, setToday] = useState(() => toCalendarDate(clock.getNow()));
-  useClockTick((now) => setToday(toCalendarDate(now)), DATE_CHECK_INTERVAL_MS);
+  const today = useToday();
 
   return useMemo(() => {
     const studyState = { questions, attempts, testDate, now: parseISO(today) };

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
+import { calendarDateSchema } from '../dates';
 import { idSchema } from '../entity';
 import { CHECKLIST_KINDS, type ChecklistKind } from './checklist';
 
 /** The ticks of each checklist in progress. `runId` is the id under which they will be saved. */
 export const checklistTicksSchema = z.partialRecord(
   z.enum(CHECKLIST_KINDS),
-  z.object({ runId: idSchema, tickedItemIds: z.array(idSchema) }),
+  z.object({
+    runId: idSchema,
+    tickedItemIds: z.array(idSchema),
+    /** The date on which the first of `tickedItemIds` was ticked. */
+    startDate: calendarDateSchema.optional(),
+  }),
 );
 export type ChecklistTicks = z.infer<typeof checklistTicksSchema>;
 
@@ -15,6 +21,7 @@ export interface TickChange {
   runId: string;
   itemIds: readonly string[];
   isTicked: boolean;
+  date: string;
 }
 
 /** Ignores ticks that were stored for a run other than `runId`. */
@@ -26,11 +33,13 @@ export function getTickedItemIds(ticks: ChecklistTicks | null, kind: ChecklistKi
 /** Idempotent, because an optimistic change is applied again on top of the stored result. */
 export function applyTickChange(
   ticks: ChecklistTicks | null,
-  { kind, runId, itemIds, isTicked }: TickChange,
+  { kind, runId, itemIds, isTicked, date }: TickChange,
 ): ChecklistTicks {
-  const otherItemIds = getTickedItemIds(ticks, kind, runId).filter((itemId) => !itemIds.includes(itemId));
+  const previousItemIds = getTickedItemIds(ticks, kind, runId);
+  const startDate = previousItemIds.length > 0 ? ticks?.[kind]?.startDate : date;
+  const otherItemIds = previousItemIds.filter((itemId) => !itemIds.includes(itemId));
   return {
     ...ticks,
-    [kind]: { runId, tickedItemIds: isTicked ? [...otherItemIds, ...itemIds] : otherItemIds },
+    [kind]: { runId, startDate, tickedItemIds: isTicked ? [...otherItemIds, ...itemIds] : otherItemIds },
   };
 }

@@ -12,6 +12,11 @@ import type { TextFile } from '@/src/services/fileSystem/fileSystem';
 import type { Stores } from '../createStores';
 import { loadBackupStores } from './loadBackupStores';
 
+interface BackupFile extends TextFile {
+  /** False if the file omits a page or a preference that could not be read. */
+  isComplete: boolean;
+}
+
 /** Returns the loaded items of a collection that belong in a backup: all except a running mock test. */
 export function selectBackupItems(stores: Stores, name: CollectionName): readonly Entity[] {
   if (name === 'mockTests') {
@@ -20,9 +25,9 @@ export function selectBackupItems(stores: Stores, name: CollectionName): readonl
   return stores[name].getState().items;
 }
 
-/** Rejects if a store fails to load. Unreadable pages are omitted, so the caller warns about them first. */
-export async function createBackupFile(stores: Stores, now: Date): Promise<TextFile> {
-  const { status } = await loadBackupStores(stores);
+/** Rejects if the pages of a collection cannot be listed. */
+export async function createBackupFile(stores: Stores, now: Date): Promise<BackupFile> {
+  const { status, unreadablePageCount } = await loadBackupStores(stores);
   if (status !== 'loaded') {
     throw new Error(`Cannot create a backup while the load status is "${status}".`);
   }
@@ -37,5 +42,6 @@ export async function createBackupFile(stores: Stores, now: Date): Promise<TextF
     fileName: `field-ticket-backup-${toCalendarDate(now)}-${toTimeOfDay(now).replace(':', '')}.json`,
     mimeType: 'application/json',
     text: JSON.stringify(backup),
+    isComplete: unreadablePageCount === 0,
   };
 }

@@ -4,6 +4,7 @@ import type { Stores } from '../createStores';
 
 export interface BackupLoadResult {
   status: 'loaded' | 'failed';
+  /** A preference that failed to load counts as one page. */
   unreadablePageCount: number;
 }
 
@@ -11,11 +12,13 @@ export interface BackupLoadResult {
 export async function loadBackupStores(stores: Stores): Promise<BackupLoadResult> {
   const storeNames = [...COLLECTION_NAMES, ...PREFERENCE_NAMES];
   await Promise.all(storeNames.map((name) => stores[name].getState().loadState()));
+  const collections = COLLECTION_NAMES.map((name) => stores[name].getState());
+  const pageCount = collections.reduce((sum, collection) => sum + collection.unreadablePageCount, 0);
+  const failedPreferenceNames = PREFERENCE_NAMES.filter(
+    (name) => stores[name].getState().status === 'failed',
+  );
   return {
-    status: storeNames.every((name) => stores[name].getState().status === 'loaded') ? 'loaded' : 'failed',
-    unreadablePageCount: COLLECTION_NAMES.reduce(
-      (sum, name) => sum + stores[name].getState().unreadablePageCount,
-      0,
-    ),
+    status: collections.every(({ status }) => status === 'loaded') ? 'loaded' : 'failed',
+    unreadablePageCount: pageCount + failedPreferenceNames.length,
   };
 }

@@ -14,18 +14,24 @@ import type { ValueState } from '../storage/valueStore';
 export interface RestorePreview {
   collections: { name: CollectionName; addedCount: number; updatedCount: number }[];
   hasNewPreferences: boolean;
+  /** True if the backup updates the record that the draft edits, which invalidates the draft. */
+  replacesDraft: boolean;
 }
 
 /** Returns what `restoreBackup` would change. The stores must be loaded. */
 export function previewRestore(stores: Stores, backup: Backup): RestorePreview {
+  const changes = COLLECTION_NAMES.map((name) => ({
+    name,
+    ...findMergeChanges(stores[name].getState().items, backup.collections[name]),
+  }));
+  const draftRecordId = stores.recordDraft.getState().value?.recordId;
   return {
-    collections: COLLECTION_NAMES.map((name) => {
-      const { addedItems, updatedItems } = findMergeChanges(
-        stores[name].getState().items,
-        backup.collections[name],
-      );
-      return { name, addedCount: addedItems.length, updatedCount: updatedItems.length };
-    }),
+    collections: changes.map(({ name, addedItems, updatedItems }) => ({
+      name,
+      addedCount: addedItems.length,
+      updatedCount: updatedItems.length,
+    })),
+    replacesDraft: changes.some(({ updatedItems }) => updatedItems.some(({ id }) => id === draftRecordId)),
     hasNewPreferences: PREFERENCE_NAMES.some(
       (name) => stores[name].getState().value === null && backup.preferences[name] !== null,
     ),

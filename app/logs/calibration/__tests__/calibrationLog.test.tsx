@@ -16,7 +16,7 @@ function getEntryRows() {
   return screen.getAllByRole('button', { name: /L\/min at/ });
 }
 
-it('invites a first record when the log is empty', async () => {
+it('shows the empty state when the log is empty', async () => {
   await openCalibrationLog();
 
   expect(screen.getByText('Add your first record')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ async function openHistory(checklistRuns: ChecklistRun[]) {
   await pressRow(user, 'History');
 }
 
-it('invites a first record when there are no runs', async () => {
+it('shows the empty state when there are no runs', async () => {
   await openHistory([]);
 
   expect(screen.getByText('Add your first record')).toBeOnTheScreen();

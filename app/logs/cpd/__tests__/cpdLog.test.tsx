@@ -32,6 +32,15 @@ describe('for a subscriber', () => {
     expect(screen.getByText('0.3 points')).toBeOnTheScreen();
   });
 
+  it('lists the entries when the scheme cannot be read', async () => {
+    const { user, services } = await renderApp({ isPro: true, cpdEntries: [buildCpdEntry()] });
+    services.storage.injectFailure('read', 'cpdScheme');
+
+    await openTool(user, 'CPD log');
+
+    expect(getRow('Annual operator training')).toBeOnTheScreen();
+  });
+
   it('moves points to an earlier year when the date is edited', async () => {
     const { user } = await openCpdLog({
       isPro: true,

@@ -32,9 +32,11 @@ export function DiagramBlock({ diagramId, caption }: DiagramBlockProps): ReactEl
   return (
     <SurfaceCard>
       <View aria-hidden style={styles.frame}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
-          <Diagram />
-        </Svg>
+        <View style={styles.drawing}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+            <Diagram />
+          </Svg>
+        </View>
       </View>
       <Text variant="bodyLarge">{caption}</Text>
     </SurfaceCard>
@@ -42,10 +44,7 @@ export function DiagramBlock({ diagramId, caption }: DiagramBlockProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_WIDTH_DP,
-    aspectRatio: VIEW_BOX.width / VIEW_BOX.height,
-  },
+  frame: { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTH_DP },
+  // Separate from `frame`, because Yoga applies `aspectRatio` before `maxWidth`.
+  drawing: { aspectRatio: VIEW_BOX.width / VIEW_BOX.height },
 });

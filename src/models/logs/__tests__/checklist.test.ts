@@ -32,7 +32,13 @@ describe('partitionItemIds', () => {
 });
 
 describe('applyTickChange', () => {
-  const change: TickChange = { kind: 'ppe', runId: 'current', itemIds: ['first'], isTicked: true };
+  const change: TickChange = {
+    kind: 'ppe',
+    runId: 'current',
+    itemIds: ['first'],
+    isTicked: true,
+    date: '2027-06-15',
+  };
 
   it('is idempotent', () => {
     const ticks = applyTickChange(null, change);
@@ -42,7 +48,7 @@ describe('applyTickChange', () => {
 
   it('discards the ticks of a previous run', () => {
     expect(applyTickChange({ ppe: { runId: 'previous', tickedItemIds: ['second'] } }, change)).toEqual({
-      ppe: { runId: 'current', tickedItemIds: ['first'] },
+      ppe: { runId: 'current', startDate: '2027-06-15', tickedItemIds: ['first'] },
     });
   });
 

@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { ActionButton } from './ActionButton';
-import { ConfirmDialog } from '../feedback/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
+import { ActionButton } from '../controls/ActionButton';
 
 interface ConfirmedActionButtonProps extends Omit<ComponentProps<typeof ActionButton>, 'onPress'> {
   dialog: { title: string; message: string; confirmLabel: string };

@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { ModalDialog } from './ModalDialog';
 import { ActionButton } from '../controls/ActionButton';
-import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
+import { rowButtonStyle } from '../controls/ButtonRow';
 
 interface ConfirmDialogProps {
   title: string;
@@ -27,19 +27,21 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
+  const buttons = (
+    <>
+      <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} style={rowButtonStyle} />
+      <ActionButton
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={onConfirm}
+        style={rowButtonStyle}
+      />
+    </>
+  );
   return (
-    <ModalDialog title={title} onDismiss={onCancel}>
+    <ModalDialog title={title} buttons={buttons} onDismiss={onCancel}>
       {message !== undefined && <Text variant="bodyMedium">{message}</Text>}
       {children}
-      <ButtonRow>
-        <ActionButton label={cancelLabel} variant="secondary" onPress={onCancel} style={rowButtonStyle} />
-        <ActionButton
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          onPress={onConfirm}
-          style={rowButtonStyle}
-        />
-      </ButtonRow>
     </ModalDialog>
   );
 }
