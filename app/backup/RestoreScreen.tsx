@@ -7,11 +7,13 @@ import { LoadBoundary } from '@/src/components/feedback/LoadBoundary';
 import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { UnreadableDataWarning } from '@/src/components/feedback/UnreadableDataWarning';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
+import { SecondaryText } from '@/src/components/layout/SecondaryText';
 import { useServices } from '@/src/contexts/ServicesContext';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useBackupStores } from '@/src/hooks/backup/useBackupStores';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
+import { useIsPro } from '@/src/hooks/useIsPro';
 import { useShowMessage } from '@/src/hooks/useShowMessage';
 import type { Backup } from '@/src/models/backup/backup';
 import { formatDateTime } from '@/src/models/dates';
@@ -25,6 +27,7 @@ import type { ScreenProps } from '../navigation/rootStack';
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const { fileSystem } = useServices();
   const stores = useStores();
+  const isPro = useIsPro();
   const showMessage = useShowMessage();
   const loadState = useBackupStores();
   const [backup, setBackup] = useState<Backup | null>(null);
@@ -118,6 +121,12 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
           />
         )}
         {hasChanges && <SummaryList title="Restoring will" lines={changeLines} />}
+        {backup && !isPro && (
+          <SecondaryText>
+            A backup does not hold a subscription. If you have one, tap Restore purchases on the Full version
+            screen.
+          </SecondaryText>
+        )}
         {!backup && errorMessage === null && (
           <EmptyState
             icon="backup-restore"

@@ -14,7 +14,7 @@ export function describeRestore(preview: RestorePreview): string[] {
     }
   }
   if (preview.hasNewPreferences) {
-    lines.push('Add settings that this phone lacks');
+    lines.push('Add your saved settings');
   }
   if (preview.replacesDraft) {
     lines.push('Replace your unsaved changes to 1 record');

@@ -1,25 +1,19 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
-import { IconActionButton } from '@/src/components/controls/IconActionButton';
 import { ConfirmDialog } from '@/src/components/dialogs/ConfirmDialog';
 import { ModalDialog } from '@/src/components/dialogs/ModalDialog';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
-import { SecondaryText } from '@/src/components/layout/SecondaryText';
-import { Countdown } from '@/src/components/mockTest/Countdown';
 import { QuestionGrid } from '@/src/components/mockTest/QuestionGrid';
 import { useStores } from '@/src/contexts/StoresContext';
 import { useMockTestChanges } from '@/src/hooks/revision/useMockTestChanges';
 import { useAsyncAction } from '@/src/hooks/useAsyncAction';
 import { countUnansweredQuestions, type RunningMockTest } from '@/src/models/mockTests/mockTest';
-import { sizes, spacing } from '@/src/themes/spacing';
-import { useColors } from '@/src/themes/theme';
 import { formatCount } from '@/src/utils/formatCount';
 
 import { MockQuestion } from './MockQuestion';
+import { MockStatusBar } from './MockStatusBar';
 
 function getSubmitMessage(unansweredCount: number): string {
   return unansweredCount === 0
@@ -28,7 +22,6 @@ function getSubmitMessage(unansweredCount: number): string {
 }
 
 export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest }): ReactElement {
-  const colors = useColors();
   const { mockTests } = useStores();
   const { mockTest, saveChange } = useMockTestChanges(storedMockTest);
   // A resumed test opens at its first unanswered question.
@@ -66,26 +59,11 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
 
   return (
     <>
-      <View
-        style={[styles.statusBar, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
-      >
-        <View style={styles.statusText}>
-          <Countdown mockTest={mockTest} />
-          <SecondaryText>
-            Question {questionIndex + 1} of {questionCount}
-            {mockTest.flagged[questionIndex] && (
-              <Text variant="titleSmall" style={{ color: colors.warning }}>
-                {' · Flagged'}
-              </Text>
-            )}
-          </SecondaryText>
-        </View>
-        <IconActionButton
-          icon="view-grid-outline"
-          label="All questions"
-          onPress={() => setActiveDialog('grid')}
-        />
-      </View>
+      <MockStatusBar
+        mockTest={mockTest}
+        questionIndex={questionIndex}
+        onOpenGrid={() => setActiveDialog('grid')}
+      />
       <ScrollScreen
         contentKey={questionIndex}
         footer={
@@ -136,15 +114,3 @@ export function MockRun({ storedMockTest }: { storedMockTest: RunningMockTest })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  statusBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: sizes.border,
-  },
-  statusText: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import { StatusCard } from '@/src/components/feedback/StatusCard';
 import { ListScreen } from '@/src/components/layout/ListScreen';
 import { Section } from '@/src/components/layout/Section';
 import { SurfaceCard } from '@/src/components/layout/SurfaceCard';
+import { AnswerSummary } from '@/src/components/question/AnswerSummary';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { Question } from '@/src/models/content/question';
 
@@ -37,7 +38,7 @@ export function PracticeSummary({
       getKey={(question) => question.id}
       renderItem={(question) => (
         <SurfaceCard>
-          <Text variant="bodyMedium">{question.stem}</Text>
+          <AnswerSummary question={question} />
         </SurfaceCard>
       )}
       header={

@@ -20,7 +20,7 @@ const NO_RECORDS_STATE = (
   <EmptyState
     icon="clipboard-text-outline"
     title="Add your first record"
-    message="Note what you applied, where and when. Next time, repeat the job in a few taps."
+    message="Note what you sprayed, where and when. This log is not for rodent bait points."
   />
 );
 

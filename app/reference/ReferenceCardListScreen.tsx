@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/src/components/controls/ListRow';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
-import { referenceCards } from '@/src/data/referenceCards';
+import { getRouteReferenceCards } from '@/src/data/referenceCards';
+import { useStudyRoute } from '@/src/hooks/useStudyRoute';
 import { spacing } from '@/src/themes/spacing';
 
 import type { ScreenProps } from '../navigation/rootStack';
 
 export function ReferenceCardListScreen({ navigation }: ScreenProps<'ReferenceCardList'>): ReactElement {
+  const cards = getRouteReferenceCards(useStudyRoute());
   return (
     <ScrollScreen>
       <View style={styles.list}>
-        {referenceCards.map((card) => (
+        {cards.map((card) => (
           <ListRow
             key={card.id}
             title={card.title}

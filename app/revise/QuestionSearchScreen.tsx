@@ -23,7 +23,7 @@ export function QuestionSearchScreen(): ReactElement {
     <EmptyState
       icon="magnify-close"
       title="No questions match"
-      message="Try one word, or the start of a word."
+      message="Search covers the unlocked topics on your route. Try the start of one word."
     />
   ) : (
     <EmptyState

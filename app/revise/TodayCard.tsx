@@ -41,7 +41,8 @@ function DailyTargetMeter({ completedCount, targetCount }: DailyTarget): ReactEl
   return (
     <View>
       <Text variant="titleSmall">
-        {isMet ? 'Target met' : 'Target'}: {completedCount} of {formatCount(targetCount, 'new question')}
+        {isMet ? 'Target met' : 'Done today'}: {Math.min(completedCount, targetCount)} of{' '}
+        {formatCount(targetCount, 'new question')}
       </Text>
       <ProgressMeter fraction={completedCount / targetCount} tone={isMet ? 'success' : 'info'} />
     </View>

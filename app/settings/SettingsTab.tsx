@@ -35,7 +35,8 @@ export function SettingsTab(): ReactElement {
         <SecondaryText>{FICTIONAL_PRODUCTS_NOTICE}</SecondaryText>
         <SecondaryText>
           Content last checked on {formatDate(CONTENT_CHECKED_DATE)}. It was written and checked by AI models,
-          and no qualified assessor has reviewed it.
+          and no qualified assessor has reviewed it. “Citation not checked” means that the fact was not read
+          in the source named.
         </SecondaryText>
       </Section>
     </ScrollScreen>

@@ -24,7 +24,7 @@ function SprayingSection(): ReactElement {
     <Section title="Spraying">
       <ListRow
         title="Application records"
-        description="Log each job and export it"
+        description="Log and export spray jobs"
         icon="clipboard-text-outline"
         onPress={() => navigation.navigate('RecordList')}
       />

@@ -37,13 +37,21 @@ export interface QuantityRange<Unit extends AmountUnit = AmountUnit> {
   unitSuffix?: string;
 }
 
+/** Removes `unit` from the end of `text`, as in a pasted "15 L". Any other unit remains, and is invalid. */
+function removeUnitSuffix(text: string, unit: string): string {
+  const trimmedText = text.trim();
+  return trimmedText.toLowerCase().endsWith(unit.toLowerCase())
+    ? trimmedText.slice(0, -unit.length)
+    : trimmedText;
+}
+
 /** Adds an issue to `context` and returns `undefined` if `text` is not a number in the range. */
 function parseNumberInRange(
   text: string,
   { min, max, unit }: NumberRange,
   context: z.RefinementCtx,
 ): number | undefined {
-  const parsed = parseNumberText(text);
+  const parsed = parseNumberText(removeUnitSuffix(text, unit));
   if (parsed.status === 'valid' && parsed.value >= min && parsed.value <= max) {
     return parsed.value;
   }

@@ -5,6 +5,7 @@ import { Section } from '@/src/components/layout/Section';
 import { CalibrationValues } from '@/src/components/logs/CalibrationValues';
 import { OutputCard } from '@/src/components/logs/OutputCard';
 import { useStores } from '@/src/contexts/StoresContext';
+import { toPrefillValues } from '@/src/forms/calculators/calculatorFormValues';
 import { type CalibrationEntry, getOutputLMin } from '@/src/models/logs/calibrationEntry';
 
 import { useOpenCalculator } from '../../calculators/useOpenCalculator';
@@ -14,17 +15,25 @@ import { EntryDetails } from '../EntryDetails';
 
 function CalculatorLinks({ entry }: { entry: CalibrationEntry }): ReactElement {
   const openCalculator = useOpenCalculator();
+  const { calculatorInputs } = useStores();
   const { isLocked } = useFeatureGate('calculators');
   const { collectedMl, timeSec, walkSpeedKmh, swathM } = entry;
   // An absent speed or swath is passed as `undefined`, which clears the calculator's previous value.
   const volumePrefill = { outputLMin: getOutputLMin(entry), speedKmh: walkSpeedKmh, swathM };
+
+  function openNozzleOutput(): void {
+    // The output can be sent on to Application volume, which must not keep another sprayer's speed and swath.
+    calculatorInputs.getState().updateInputs('applicationVolume', toPrefillValues(volumePrefill));
+    openCalculator('nozzleOutput', { collectedMl, timeSec });
+  }
+
   return (
     <Section title="Open in a calculator">
       <ListRow
         title="Nozzle output"
-        description="See the working"
+        description="Work through this jug test"
         isLocked={isLocked}
-        onPress={() => openCalculator('nozzleOutput', { collectedMl, timeSec })}
+        onPress={openNozzleOutput}
       />
       <ListRow
         title="Application volume"

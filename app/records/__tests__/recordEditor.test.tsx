@@ -73,6 +73,14 @@ describe('record editor', () => {
     ]);
   });
 
+  it('queries an area in m² that is probably in hectares', async () => {
+    const { user } = await openNewRecord();
+
+    await enterText(user, 'Area treated', '1,2');
+
+    expect(screen.getByText('Did you mean 1,2 ha?')).toBeOnTheScreen();
+  });
+
   it('shows the total hours', async () => {
     const { user } = await openRecordList({ applicationRecords: [buildApplicationRecord()] });
 

@@ -30,7 +30,7 @@ describe('Today', () => {
     await pickDateTime(user, 'Add your test date', new Date('2027-06-25T10:00'));
 
     expect(screen.getByText('Today · 10 days to your test')).toBeOnTheScreen();
-    expect(screen.getByText('Target: 0 of 40 new questions')).toBeOnTheScreen();
+    expect(screen.getByText('Done today: 0 of 40 new questions')).toBeOnTheScreen();
   });
 
   it('removes the target when the test date is cleared', async () => {
@@ -38,7 +38,7 @@ describe('Today', () => {
 
     await pressButton(user, 'Clear test date');
 
-    expect(screen.queryByText(/^Target/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/^Done today/)).not.toBeOnTheScreen();
   });
 
   it('does not apply the pesticide test date to the rodenticide route', async () => {

@@ -54,6 +54,11 @@ export const calculatorScenes: Scene[] = [
       await captureScreen('result');
       await scrollDown(page, 700);
       await captureScreen('working');
+      await submitInputs(page, {
+        'Product 1 name (optional)': 'Sample Selective Granule Extra 500 WG',
+        'Product 2 dose': '150',
+      });
+      await captureScreen('high-dose');
     },
   },
 ];

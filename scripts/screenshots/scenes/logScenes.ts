@@ -58,6 +58,9 @@ export const logScenes: Scene[] = [
   {
     name: 'logs-checklist',
     user: {
+      checklistTicks: {
+        preuse: { runId: 'open-run', tickedItemIds: ['preuse-01'], startDate: '2027-06-14' },
+      },
       checklistRuns: [
         ...buildChecklistRuns(6),
         buildChecklistRun({ id: 'incomplete-run', untickedItemIds: ['preuse-04', 'preuse-16'] }),
@@ -65,9 +68,11 @@ export const logScenes: Scene[] = [
     },
     async runSteps(page, captureScreen) {
       await openTool(page, 'Pre-use checklist');
-      await page.getByRole('checkbox', { name: 'Read the label' }).click();
       await page.getByRole('checkbox', { name: 'Check your COSHH' }).click();
       await captureScreen('ticks');
+      await pressButton(page, /^Save$/);
+      await captureScreen('partial-save');
+      await pressButton(page, 'Cancel');
       await pressButton(page, 'History');
       await captureScreen('history');
     },

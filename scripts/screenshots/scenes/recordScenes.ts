@@ -14,10 +14,12 @@ export const recordScenes: Scene[] = [
       await pressButton(page, 'Add record');
       await pressButton(page, 'Save record');
       await captureScreen('errors');
+      await enterText(page, 'Area treated', '1,2');
+      await captureScreen('small-area');
       await enterText(page, 'Area treated', '350');
       await enterText(page, 'Product', 'Sample Total 360');
       await enterText(page, 'Dose', '5');
-      await enterText(page, 'Total used', '200');
+      await enterText(page, 'Total used', '2000');
       await scrollDown(page, SCROLL_STEP_PX / 2);
       await captureScreen('typed-total');
       await pressButton(page, /^Back$/);

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { formatResult, type ResultGroup } from '@/src/models/calculators/resultGroups';
 import { spacing } from '@/src/themes/spacing';
+import { useColors } from '@/src/themes/theme';
 
 import { StatusCard } from '../feedback/StatusCard';
 import { SecondaryText } from '../layout/SecondaryText';
@@ -11,11 +12,16 @@ import { SurfaceCard } from '../layout/SurfaceCard';
 
 /** A job total is plain and small, so that only the amounts to measure out stand out. */
 export function ResultCard({ group }: { group: ResultGroup }): ReactElement {
+  const colors = useColors();
   const { title, results, note, isJobTotal } = group;
   const content = (
     <>
       {results.map((result, index) => (
-        <View key={index} accessible style={styles.row}>
+        <View
+          key={index}
+          accessible
+          style={[styles.row, results.length > 1 && styles.dividedRow, { borderColor: colors.outline }]}
+        >
           <View style={styles.label}>
             <Text variant="bodyLarge">{result.label}</Text>
             {result.unit === 'kg' && !isJobTotal && <SecondaryText>Solid: weigh it</SecondaryText>}
@@ -46,5 +52,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  // A wrapped amount would otherwise be as close to the next product's name as to its own.
+  dividedRow: { paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
   label: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -7,6 +7,7 @@ import { useShowMessage } from '@/src/hooks/useShowMessage';
 
 import { ActionButton } from '../controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '../controls/ButtonRow';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { ConfirmedActionButton } from '../dialogs/ConfirmedActionButton';
 import { ProgressMeter } from '../feedback/ProgressMeter';
 
@@ -25,7 +26,9 @@ export function ChecklistFooter({
   onSave,
 }: ChecklistFooterProps): ReactElement {
   const showMessage = useShowMessage();
+  const [isConfirmingSave, setIsConfirmingSave] = useState(false);
   const saveAction = useAsyncAction(async () => {
+    setIsConfirmingSave(false);
     await onSave();
     showMessage('Saved to your history');
   });
@@ -58,10 +61,19 @@ export function ChecklistFooter({
           icon="content-save-outline"
           isDisabled={tickedCount === 0}
           isLoading={saveAction.isPending}
-          onPress={saveAction.runAction}
+          onPress={tickedCount === itemCount ? saveAction.runAction : () => setIsConfirmingSave(true)}
           style={rowButtonStyle}
         />
       </ButtonRow>
+      {isConfirmingSave && (
+        <ConfirmDialog
+          title={`${itemCount - tickedCount} not ticked`}
+          message="Saving ends this checklist and clears the ticks. To pause, just leave: your ticks are kept."
+          confirmLabel="Save anyway"
+          onConfirm={saveAction.runAction}
+          onCancel={() => setIsConfirmingSave(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { Text } from 'react-native-paper';
 
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import type { MultipleChoiceQuestion } from '@/src/models/content/question';
@@ -42,7 +43,8 @@ export function PracticeQuestion({
 }: PracticeQuestionProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const isAnswered = chosenIndex !== null;
-  const feedback = chosenIndex === question.correctIndex ? CORRECT_FEEDBACK : INCORRECT_FEEDBACK;
+  const isCorrect = chosenIndex === question.correctIndex;
+  const feedback = isCorrect ? CORRECT_FEEDBACK : INCORRECT_FEEDBACK;
   const spokenText = isAnswered
     ? `${feedback.title}. ${getSpokenExplanation(question)}`
     : getSpokenQuestion(question);
@@ -87,7 +89,12 @@ export function PracticeQuestion({
       />
       {isAnswered && (
         <View onLayout={scrollToFeedback}>
-          <StatusCard {...feedback} message={question.explanation}>
+          <StatusCard {...feedback}>
+            {/* The correct option can be scrolled out of view. */}
+            {!isCorrect && (
+              <Text variant="titleSmall">Answer: {question.options[question.correctIndex]}</Text>
+            )}
+            <Text variant="bodyMedium">{question.explanation}</Text>
             {sourceLine !== undefined && <SecondaryText>Source: {sourceLine}</SecondaryText>}
           </StatusCard>
         </View>

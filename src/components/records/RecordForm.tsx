@@ -9,6 +9,7 @@ import { MAX_PRODUCT_COUNT } from '@/src/models/records/applicationRecord';
 
 import { JobTimeFields } from './JobTimeFields';
 import { ProductFields } from './ProductFields';
+import { SmallAreaWarning } from './SmallAreaWarning';
 import { WindDirectionField } from './WindDirectionField';
 import { ActionButton } from '../controls/ActionButton';
 import type { FieldProps } from '../form/FieldFrame';
@@ -38,6 +39,7 @@ export function RecordForm({ footer }: { footer: ReactNode }): ReactElement {
         <TextField {...getFieldProps('crop')} />
         <TextField {...getFieldProps('reason')} />
         <QuantityField {...getFieldProps('area')} range={TREATED_AREA_RANGE} />
+        <SmallAreaWarning />
       </Section>
       <Section title="Products" gap="lg">
         {products.map(({ id }, index) => (
@@ -67,7 +69,7 @@ export function RecordForm({ footer }: { footer: ReactNode }): ReactElement {
       </Section>
       <Section title="Conditions" gap="lg">
         <TextField {...getFieldProps('weather')} />
-        <NumberField {...getFieldProps('windSpeedKmh')} unit={WIND_SPEED_RANGE.unit} />
+        <NumberField {...getFieldProps('windSpeedKmh')} hint="5 mph is 8 km/h" unit={WIND_SPEED_RANGE.unit} />
         <WindDirectionField {...getFieldProps('windDirection')} />
       </Section>
       <Section title="Other information" gap="lg">

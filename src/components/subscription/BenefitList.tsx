@@ -10,6 +10,7 @@ import { SurfaceCard } from '../layout/SurfaceCard';
 
 const BENEFITS = [
   { icon: 'school-outline', text: 'All 800 questions, and mock tests from the whole bank' },
+  { icon: 'label-outline', text: 'All 12 label drills, and calculation practice' },
   { icon: 'calculator-variant-outline', text: 'Every calculator and reference card' },
   { icon: 'clipboard-text-outline', text: 'Unlimited application, calibration and CPD entries' },
   { icon: 'file-export-outline', text: 'CSV export, and PDF export with no watermark' },

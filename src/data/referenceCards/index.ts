@@ -1,4 +1,5 @@
 import type { ReferenceCard } from '@/src/models/content/referenceCard';
+import type { StudyRoute } from '@/src/models/profile';
 
 import bufferZones from './buffer-zones.json';
 import disposal from './disposal.json';
@@ -28,6 +29,15 @@ export const referenceCards = [
   rodenticides,
   glossary,
 ] as readonly ReferenceCard[];
+
+/** Returns every card. The rodenticide route lists its own card second, after the emergency card. */
+export function getRouteReferenceCards(route: StudyRoute): readonly ReferenceCard[] {
+  const leadingIds = route === 'rodent' ? [emergency.id, rodenticides.id] : [];
+  return [
+    ...leadingIds.map(getReferenceCard),
+    ...referenceCards.filter(({ id }) => !leadingIds.includes(id)),
+  ];
+}
 
 /** Returns the card with `cardId`, and throws if there is none. */
 export function getReferenceCard(cardId: string): ReferenceCard {

@@ -30,6 +30,16 @@ describe('createNumberRule', () => {
   });
 });
 
+describe('a number followed by a unit', () => {
+  it.each(['4 km/h', '4KM/H '])('is accepted as "%s", the unit of the field', (text) => {
+    expect(createNumberRule(SPEED_RANGE).parse(text)).toBe(4);
+  });
+
+  it('is rejected in another unit', () => {
+    expect(createNumberRule({ min: 1, max: 1000, unit: 'L' }).safeParse('500 mL').success).toBe(false);
+  });
+});
+
 describe('createOptionalNumberRule', () => {
   const rule = createOptionalNumberRule(SPEED_RANGE);
 

@@ -46,6 +46,7 @@ export function createRecordPrefill(inputs: TankMixInputs, { tanks }: TankMixCal
       product: name,
       dosePerHa: convertToBaseUnit(dosePerHa, doseUnit),
       doseUnit: getBaseUnit(doseUnit),
+      typedDoseUnit: doseUnit,
     })),
   };
 }

@@ -57,7 +57,7 @@ export interface RecordPrefill {
   areaHa: number;
   waterVolLHa: number;
   /** `product` is empty when the user gave no name. */
-  products: Pick<AppliedProduct, 'product' | 'dosePerHa' | 'doseUnit'>[];
+  products: Pick<AppliedProduct, 'product' | 'dosePerHa' | 'doseUnit' | 'typedDoseUnit'>[];
 }
 
 /** Returns Annex F's "site treated", or an empty string if `record` has no holding and no field. */

@@ -31,6 +31,17 @@ it('prefills the Application volume calculator', async () => {
   expect(screen.getByLabelText('Swath width')).toHaveDisplayValue('0.9');
 });
 
+it('uses the speed and swath of the entry when its output is sent on', async () => {
+  const user = await openEntry({ walkSpeedKmh: 3.6, swathM: 1.2 });
+  await pressRow(user, 'Nozzle output');
+  await pressButton(user, 'Calculate');
+
+  await pressButton(user, 'Use in Application volume');
+
+  expect(screen.getByLabelText('Forward speed')).toHaveDisplayValue('3.6');
+  expect(screen.getByLabelText('Swath width')).toHaveDisplayValue('1.2');
+});
+
 it('clears a previous calculator input for which the entry has no value', async () => {
   const user = await openEntry({ walkSpeedKmh: undefined });
   await pressRow(user, 'Application volume');

@@ -31,6 +31,11 @@ async function pressCheckbox(user: User, itemIndex: number) {
   await advanceTimers();
 }
 
+async function savePartialRun(user: User) {
+  await pressButton(user, 'Save');
+  await pressButton(user, 'Save anyway');
+}
+
 function getStoredRuns({ storage }: TestServices) {
   return JSON.parse(storage.entries.get('checklistRuns:0000') ?? '[]');
 }
@@ -107,7 +112,7 @@ describe('saving', () => {
   it('stores the ids of ticked and unticked items, then clears the ticks', async () => {
     const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
 
-    await pressButton(user, 'Save');
+    await savePartialRun(user);
 
     expect(getStoredRuns(services)).toEqual([
       buildChecklistRun({ id: 'run-1', untickedItemIds: ITEMS.slice(1).map((item) => item.id) }),
@@ -115,11 +120,23 @@ describe('saving', () => {
     expect(screen.getByText('0 of 16 ticked')).toBeOnTheScreen();
   });
 
+  it('stores a fully ticked run without a confirmation dialog', async () => {
+    const tickedItemIds = ITEMS.map((item) => item.id);
+    const { user, services } = await openChecklist({
+      checklistTicks: { preuse: { runId: 'run-1', tickedItemIds } },
+    });
+
+    await pressButton(user, 'Save');
+
+    expect(getStoredRuns(services)).toEqual([buildChecklistRun({ id: 'run-1' })]);
+  });
+
   it('includes a tick whose write is still pending', async () => {
     const { services } = await openChecklist();
 
     fireEvent.press(getCheckbox(3));
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Save anyway' }));
     await advanceTimers();
 
     expect(getStoredRuns(services)).toMatchObject([{ tickedItemIds: [ITEMS[3].id] }]);
@@ -128,7 +145,7 @@ describe('saving', () => {
   it('disables Save after a run is stored', async () => {
     const { user } = await openChecklist({ checklistTicks: STORED_TICKS });
 
-    await pressButton(user, 'Save');
+    await savePartialRun(user);
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
@@ -137,7 +154,7 @@ describe('saving', () => {
     const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
     services.storage.injectFailure('write', 'checklistRuns');
 
-    await pressButton(user, 'Save');
+    await savePartialRun(user);
 
     expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
     expect(getCheckbox(0)).toBeChecked();
@@ -146,12 +163,12 @@ describe('saving', () => {
   it('starts a separate run after a kill between storing a run and clearing its ticks', async () => {
     const { user, services } = await openChecklist({ checklistTicks: STORED_TICKS });
     services.storage.injectFailure('write', 'checklistTicks');
-    await pressButton(user, 'Save');
+    await savePartialRun(user);
     services.storage.clearFailure();
     await relaunchIntoChecklist(services);
 
     await pressCheckbox(user, 1);
-    await pressButton(user, 'Save');
+    await savePartialRun(user);
 
     expect(getStoredRuns(services)).toMatchObject([
       { tickedItemIds: [ITEMS[0].id] },

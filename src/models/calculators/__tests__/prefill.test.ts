@@ -28,8 +28,8 @@ describe('roundPrefillValue', () => {
 describe('createRecordPrefill', () => {
   it('gives a liquid dose in L and a solid dose in kg', () => {
     expect(getRecordPrefill(INPUTS).products).toEqual([
-      { product: 'Herbicide', dosePerHa: 0.75, doseUnit: 'L' },
-      { product: '', dosePerHa: 0.03, doseUnit: 'kg' },
+      { product: 'Herbicide', dosePerHa: 0.75, doseUnit: 'L', typedDoseUnit: 'mL' },
+      { product: '', dosePerHa: 0.03, doseUnit: 'kg', typedDoseUnit: 'g' },
     ]);
   });
 

@@ -38,6 +38,11 @@ function formatWind({ windSpeedKmh, windDirection }: ApplicationRecord): string 
     .join(' ');
 }
 
+/** A number with no MAPP or HSE prefix would read as part of a name such as "Total 360". */
+function formatAuthorisationNo({ authorisationNo }: AppliedProduct): string | undefined {
+  return authorisationNo && /^\d/.test(authorisationNo) ? `No. ${authorisationNo}` : authorisationNo;
+}
+
 function addLabel(label: string, text: string | undefined): string | undefined {
   return text && `${label}: ${text}`;
 }
@@ -57,7 +62,7 @@ export const PDF_COLUMNS: PdfColumn[] = [
   {
     header: 'Product and MAPP or HSE number',
     width: 81,
-    getProductText: (product) => [product.product, product.authorisationNo],
+    getProductText: (product) => [product.product, formatAuthorisationNo(product)],
   },
   {
     header: 'Dose of product applied',

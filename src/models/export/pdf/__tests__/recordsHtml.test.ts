@@ -64,6 +64,14 @@ describe('buildRecordsHtml', () => {
     expect([cells[DOSE_INDEX], cells[TOTAL_PRODUCT_INDEX]]).toEqual(expectedCells);
   });
 
+  it('labels an authorisation number that has no prefix', () => {
+    const products = [
+      { product: 'Sample 360', authorisationNo: '00001', dosePerHa: 2, doseUnit: 'L' as const },
+    ];
+
+    expect(getCells(buildApplicationRecord({ products }))).toContain('Sample 360<br>No. 00001');
+  });
+
   it('prints a wind speed of 0', () => {
     const record = buildApplicationRecord({ weather: undefined, windSpeedKmh: 0, windDirection: undefined });
 
