@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { FORMAT_VERSION } from '../formatVersion';
 import { type Backup, backupHeaderSchema, backupSchema, COLLECTION_NAMES, ITEM_NOUNS } from './backup';
 
@@ -34,7 +36,7 @@ export function parseBackup(text: string): ParsedBackup {
     return { errorMessage: 'The backup was made by a newer version of Field Ticket. Update the app first.' };
   }
 
-  const result = backupSchema.safeParse(json);
+  const result = z.compile(backupSchema).safeParse(json);
   if (!result.success) {
     return {
       errorMessage: `The backup is damaged: ${describePath(result.error.issues[0].path)} is missing or not valid.`,

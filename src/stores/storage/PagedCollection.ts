@@ -20,6 +20,8 @@ export class PagedCollection<Item extends Entity> {
   /** An id is on several pages if it was saved again, or restored, while its first page was unreadable. */
   private pageIndexesById = new Map<string, number[]>();
 
+  private compiledItemsSchema?: z.ZodType<Item[]>;
+
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly name: string,
@@ -57,7 +59,7 @@ export class PagedCollection<Item extends Entity> {
   /** Replaces items by id and appends the rest. Writes each changed page once. */
   async upsertItems(items: readonly Item[]): Promise<void> {
     // One invalid item would make its whole page unreadable at the next launch.
-    const validItems = selectNewestVersions(items.map((item) => this.itemSchema.parse(item)));
+    const validItems = selectNewestVersions(this.parseItems(items));
     for (const [pageIndex, page] of this.buildChangedPages(validItems)) {
       await this.writePage(pageIndex, page);
     }
@@ -75,6 +77,12 @@ export class PagedCollection<Item extends Entity> {
       await this.writePage(pageIndex, remainingItems);
       this.unindexItem(id, pageIndex);
     }
+  }
+
+  /** Validation dominates a load, so the schema is compiled. Compiling waits for first use, to keep launch short. */
+  private parseItems(items: unknown): Item[] {
+    this.compiledItemsSchema ??= z.compile(z.array(this.itemSchema));
+    return this.compiledItemsSchema.parse(items);
   }
 
   private buildChangedPages(items: readonly Item[]): Map<number, Item[]> {
@@ -128,7 +136,7 @@ export class PagedCollection<Item extends Entity> {
       return cachedPage;
     }
     const json = await this.storage.getItem(getPageKey(this.name, pageIndex));
-    return z.array(this.itemSchema).parse(JSON.parse(json ?? 'null'));
+    return this.parseItems(JSON.parse(json ?? 'null'));
   }
 
   private async writePage(pageIndex: number, page: readonly Item[]): Promise<void> {
