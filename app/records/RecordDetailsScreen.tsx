@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { ActionButton } from '@/src/components/controls/ActionButton';
 import { ButtonRow, rowButtonStyle } from '@/src/components/controls/ButtonRow';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/src/components/feedback/EmptyState';
 import { ScrollScreen } from '@/src/components/layout/ScrollScreen';
 import { RecordDetails } from '@/src/components/records/RecordDetails';
 import { useStores } from '@/src/contexts/StoresContext';
+import { useLogEntry } from '@/src/hooks/logs/useLogEntry';
 
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { DraftResumePrompt } from './DraftResumePrompt';
@@ -15,9 +15,7 @@ import type { ScreenProps } from '../navigation/rootStack';
 
 export function RecordDetailsScreen({ route, navigation }: ScreenProps<'RecordDetails'>): ReactElement {
   const { recordId } = route.params;
-  const record = useStore(useStores().applicationRecords, ({ items }) =>
-    items.find(({ id }) => id === recordId),
-  );
+  const record = useLogEntry(useStores().applicationRecords, recordId);
   const openNewRecord = useOpenNewRecord();
   if (!record) {
     return <EmptyState icon="delete-outline" title="This record has been deleted" />;

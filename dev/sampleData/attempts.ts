@@ -2,6 +2,7 @@ import { getTopic, getTopicQuestions } from '@/src/data/questionBank';
 import { allQuestions } from '@/src/data/questions';
 import type { Question } from '@/src/models/content/question';
 import { type Attempt, createAttempt } from '@/src/models/revision/attempt';
+import { getRandomItem } from '@/src/utils/random';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { createSeededRandom } from './createSeededRandom';
@@ -31,7 +32,7 @@ export function buildAttempts(count: number, questions = allQuestions): Attempt[
   const getRandom = createSeededRandom(count);
   return Array.from({ length: count }, (_, index) =>
     buildAttempt(
-      questions[Math.floor(getRandom() * questions.length)],
+      getRandomItem(questions, getRandom),
       getRandom() < CORRECT_PROBABILITY,
       subMinutes(SAMPLE_NOW, (count - index) * MINUTES_BETWEEN_ATTEMPTS).toISOString(),
     ),

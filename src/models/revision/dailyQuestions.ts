@@ -5,11 +5,12 @@ import { getDaysLeft, type StudyState } from './dailyTarget';
 import { getDueDate } from './dueDate';
 import { calculateProgress, indexLatestAttempts, type LatestAttempts } from './progress';
 import { selectMissedQuestions } from './questionOrder';
-import type { Question } from '../content/question';
+import { BANKS, type Question } from '../content/question';
+import { getPassPercent } from '../mockTests/mockFormat';
 
 const DAILY_SET_SIZE = 10;
 /** The highest pass mark, so that a topic with no answers ranks after every weak topic. */
-const UNSTARTED_TOPIC_PERCENT = 80;
+const UNSTARTED_TOPIC_PERCENT = Math.max(...BANKS.map(getPassPercent));
 
 /** `'extra'` questions are not due yet, and only fill a set that would be short. */
 export type DailyReason = 'mistake' | 'due' | 'unseen' | 'extra';
