@@ -1,4 +1,4 @@
-import { buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
+import { buildApplicationRecord, buildApplicationRecords } from '@/dev/sampleData/applicationRecords';
 
 import { enterText, openTool, pressButton, type Scene, scrollDown } from '../scene';
 
@@ -52,6 +52,16 @@ export const recordScenes: Scene[] = [
       }
       await pressButton(page, 'Save record');
       await captureScreen('time-error');
+    },
+  },
+  {
+    name: 'records-past',
+    user: { applicationRecords: [buildApplicationRecord({ date: '2027-06-01' })] },
+    async runSteps(page, captureScreen) {
+      await openTool(page, 'Application records');
+      await pressButton(page, /^Mill Lane/);
+      await pressButton(page, 'Edit');
+      await captureScreen('editor');
     },
   },
 ];

@@ -35,6 +35,8 @@ export const reviseScenes: Scene[] = [
       await captureScreen('topics');
       await openTab(page, 'Settings');
       await captureScreen('settings');
+      await scrollDown(page, 2000);
+      await captureScreen('about');
       await pressButton(page, /^Route/);
       await captureScreen('change-route');
     },
@@ -58,6 +60,8 @@ export const reviseScenes: Scene[] = [
       await captureScreen('search-empty');
       await page.getByPlaceholder('Search by word').fill('nitrile');
       await captureScreen('search');
+      await page.getByPlaceholder('Search by word').fill('zzz');
+      await captureScreen('search-no-match');
       await pressButton(page, /^Back$/);
       await pressButton(page, /^Calculation practice/);
       await captureScreen('calculation-list');

@@ -2,7 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
 import { PICTOGRAM_IDS } from '@/src/models/content/pictogram';
 
-import { getReferenceCard, referenceCards } from '..';
+import { getReferenceCard, getRouteReferenceCards, referenceCards } from '..';
 import { getSourceLine } from '../../citations';
 import { getPictogram } from '../../pictograms';
 
@@ -44,5 +44,16 @@ describe('referenceCards', () => {
 describe('getReferenceCard', () => {
   it('throws for an unknown cardId', () => {
     expect(() => getReferenceCard('tractors')).toThrow('Unknown cardId "tractors".');
+  });
+});
+
+describe('getRouteReferenceCards', () => {
+  it.each([
+    ['rodent', ['emergency', 'rodenticides']],
+    ['pa1', ['emergency', 'pictograms']],
+  ])('starts the %s route with %j', (route, expectedIds) => {
+    const cardIds = getRouteReferenceCards(route).map(({ id }) => id);
+
+    expect(cardIds.slice(0, 2)).toEqual(expectedIds);
   });
 });
